@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">VideoCompressor</string>
+    <string name="app_name">Video Compressor</string>
 </resources>
