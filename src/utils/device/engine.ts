@@ -1,0 +1,109 @@
+import { exists } from '@dr.pogodin/react-native-fs';
+import type { Engine, Exit, Session } from '../media/engine';
+import { Failure } from '../media/failure';
+import { loadKit, type Kit, type KitSession } from './ffmpegKit';
+import { remove, scratchPath } from './folders';
+import { latch } from './latch';
+import { readLines } from './lines';
+
+const LOG_TAIL = 4096;
+const CANCEL_EVERY_MS = 250;
+const CANCEL_ATTEMPTS = 40;
+
+/** FFmpeg exits with 0 if a cancel finds it opening its input, so its own code cannot be passed on. */
+const CANCELLED: Exit = { code: 255, log: '' };
+
+type Launch = (kit: Kit, inputUrl: string, onComplete: () => void) => Promise<KitSession>;
+
+async function addressOf(kit: Kit, input: string): Promise<string> {
+  if (!input.startsWith('content://')) {
+    return `file:${input}`;
+  }
+  try {
+    return await kit.FFmpegKitConfig.getSafParameterForRead(input);
+  } catch (error) {
+    throw new Failure('UNREADABLE', String(error));
+  }
+}
+
+/**
+ * Cancels until the session ends, since FFmpegKitNext forgets a cancel that comes before its thread
+ * has started. A cancel only interrupts reading and writing: a thread stuck in a hardware encoder
+ * never sees it, ffprobe ignores it, and neither can be killed. Those are left behind after ten seconds.
+ */
+async function stop(kit: Kit, session: KitSession, completion: Promise<true>): Promise<void> {
+  for (let attempt = 0; attempt < CANCEL_ATTEMPTS; attempt++) {
+    await kit.FFmpegKit.cancel(session.getSessionId());
+    const pause = new Promise<false>(resolve => setTimeout(() => resolve(false), CANCEL_EVERY_MS));
+    if (await Promise.race([completion, pause])) {
+      return;
+    }
+  }
+}
+
+function start(input: string, launch: Launch): Session {
+  const cancellation = latch();
+  let cancelled = false;
+
+  async function execute(): Promise<Exit> {
+    const kit = await loadKit();
+    const inputUrl = await addressOf(kit, input);
+    if (cancelled) {
+      return CANCELLED;
+    }
+    const completion = latch();
+    const session = await launch(kit, inputUrl, completion.open);
+    try {
+      await Promise.race([completion.opened, cancellation.opened]);
+      if (cancelled) {
+        await stop(kit, session, completion.opened);
+        return CANCELLED;
+      }
+      return {
+        code: (await session.getReturnCode())?.getValue() ?? 1,
+        log: (await session.getAllLogsAsString()).slice(-LOG_TAIL),
+      };
+    } finally {
+      // FFmpegKitNext keeps the whole log and statistics of its last ten sessions, and an eleventh
+      // pushes out the oldest even if it is running, whose end is then never reported.
+      await kit.FFmpegKitConfig.deleteSession(session.getSessionId());
+    }
+  }
+
+  return {
+    exit: execute(),
+    cancel() {
+      cancelled = true;
+      cancellation.open();
+    },
+  };
+}
+
+export const engine: Engine = {
+  probe(input, command, onLine) {
+    // Without `-o` the report would be mixed into the log.
+    const report = scratchPath();
+    const { exit, cancel } = start(input, (kit, inputUrl, onComplete) =>
+      kit.FFprobeKit.executeWithArgumentsAsync(['-o', report, ...command(inputUrl)], onComplete),
+    );
+    const reported = exit.then(async result => {
+      if (result !== CANCELLED && (await exists(report))) {
+        await readLines(report, onLine);
+      }
+      return result;
+    });
+    return { exit: reported.finally(() => remove(report)), cancel };
+  },
+
+  run: (input, command, onPosition) =>
+    start(input, (kit, inputUrl, onComplete) =>
+      kit.FFmpegKit.executeWithArgumentsAsync(
+        // Statistics still arrive. Only their lines are kept out of the log.
+        ['-nostats', ...command(inputUrl)],
+        onComplete,
+        undefined,
+        // The time is negative while the encoders fill.
+        statistics => onPosition(Math.max(0, statistics.getTime())),
+      ),
+    ),
+};

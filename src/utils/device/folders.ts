@@ -1,0 +1,31 @@
+import { DocumentDirectoryPath, exists, unlink } from '@dr.pogodin/react-native-fs';
+import uuid from 'react-native-uuid';
+
+// None of these is in a cache, which the system may empty in the middle of a job.
+
+/** Android's `share_download_paths.xml` names this folder too. */
+export const OUTPUTS = `${DocumentDirectoryPath}/outputs`;
+export const THUMBNAILS = `${DocumentDirectoryPath}/thumbnails`;
+
+/** Each run of the app has its own folder in here, so that a sweep never meets a file in use. */
+export const RUNS = `${DocumentDirectoryPath}/runs`;
+export const THIS_RUN = uuid.v4();
+
+/** A new path, without an extension, that is swept at the next launch at the latest. */
+export const scratchPath = (): string => `${RUNS}/${THIS_RUN}/${uuid.v4()}`;
+
+export const outputPath = (name: string): string => `${OUTPUTS}/${name}`;
+export const thumbnailPath = (jobId: string): string => `${THUMBNAILS}/${jobId}.jpg`;
+
+/** The player, the gallery and the share sheet all parse a URL. Only RNFS takes a path as it is. */
+export const fileUrl = (path: string): string =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
+export const pathOf = (url: string): string => decodeURIComponent(url.slice('file://'.length));
+
+/** Deletes a file or a folder, if it is there. */
+export async function remove(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}

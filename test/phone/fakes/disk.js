@@ -1,0 +1,95 @@
+// @dr.pogodin/react-native-fs, on a real temporary folder.
+
+const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
+const { Platform } = require('react-native');
+
+const root = fs.mkdtempSync(path.join(os.tmpdir(), 'phone-'));
+
+const disk = {
+  /** The app's own folders. */
+  documents: path.join(root, 'documents'),
+  temporary: path.join(root, 'tmp'),
+  /** Outside the app: where the user's videos are. */
+  user: path.join(root, 'user'),
+  freeBytes: 0,
+  excludedFromBackup: new Set(),
+
+  /** Every file that the app holds, relative to its container. */
+  appFiles: () =>
+    fs
+      .readdirSync(root, { recursive: true })
+      .filter(name => !name.startsWith('user') && fs.statSync(path.join(root, name)).isFile())
+      .sort(),
+
+  /** The file that `Uri.parse` or `NSURL` would find: `#` and `?` end the path, and `%` is decoded. */
+  resolveUrl(url) {
+    if (!/^file:\/\/\/[!-~]*$/.test(url)) {
+      throw new Error(`Not a well-formed file URL: ${url}`);
+    }
+    return decodeURIComponent(new URL(url).pathname);
+  },
+
+  reset() {
+    disk.destroy();
+    for (const folder of [disk.documents, disk.temporary, disk.user]) {
+      fs.mkdirSync(folder, { recursive: true });
+    }
+    disk.freeBytes = 64e9;
+    disk.excludedFromBackup.clear();
+  },
+
+  destroy: () => fs.rmSync(root, { recursive: true, force: true }),
+};
+
+/** The library drops the scheme, and decodes nothing. */
+const plain = file => file.replace(/^file:\/\//, '');
+
+function describe(file) {
+  const stats = fs.statSync(file);
+  return { size: stats.size, isFile: () => stats.isFile(), isDirectory: () => stats.isDirectory() };
+}
+
+disk.library = {
+  DocumentDirectoryPath: disk.documents,
+  TemporaryDirectoryPath: `${disk.temporary}/`,
+
+  exists: async file => fs.existsSync(plain(file)),
+  stat: async file => describe(plain(file)),
+  unlink: async file => fs.rmSync(plain(file), { recursive: true }),
+  getFSInfo: async () => ({ freeSpace: disk.freeBytes, totalSpace: 128e9 }),
+
+  async mkdir(folder, options = {}) {
+    fs.mkdirSync(plain(folder), { recursive: true });
+    if (options.NSURLIsExcludedFromBackupKey) {
+      disk.excludedFromBackup.add(plain(folder));
+    }
+  },
+
+  async readDir(folder) {
+    return fs.readdirSync(plain(folder)).map(name => {
+      const file = path.join(plain(folder), name);
+      const listed = Platform.OS === 'ios' ? name.normalize('NFC') : name;
+      return { ...describe(file), name: listed, path: file };
+    });
+  },
+
+  /** Android replaces the target, and iOS refuses to. */
+  async moveFile(from, to) {
+    if (Platform.OS === 'ios' && fs.existsSync(plain(to))) {
+      throw new Error('An item with the same name already exists.');
+    }
+    fs.renameSync(plain(from), plain(to));
+  },
+
+  async read(file, length, position, encoding) {
+    const bytes = fs.readFileSync(plain(file)).subarray(position, position + length);
+    if (Platform.OS === 'android' && bytes.length === 0) {
+      throw new Error('length=0; regionStart=0; regionLength=-1');
+    }
+    return bytes.toString(encoding === 'ascii' ? 'latin1' : encoding);
+  },
+};
+
+module.exports = { disk };

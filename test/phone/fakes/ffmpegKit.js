@@ -1,0 +1,173 @@
+// A stand-in for FFmpegKitNext's JavaScript API that runs the `ffmpeg` and `ffprobe` on PATH.
+// As on a phone, a session's id comes late, a cancel before its thread has started is forgotten,
+// ffprobe cannot be cancelled, and an address for a `content://` file is good for one use.
+
+const { spawn } = require('node:child_process');
+const path = require('node:path');
+const { createInterface } = require('node:readline');
+// These go on under Jest's fake timers.
+const { setTimeout: sleep } = require('node:timers/promises');
+const { NativeModules } = require('react-native');
+const { pickers } = require('./pickers');
+
+const HISTORY_SIZE = 10;
+const CANCELLED = 255;
+
+const addresses = new Map();
+let lastId = 0;
+
+const ffmpegKit = {
+  /**
+   * Called with `{ program, args }` before each session. It may return:
+   * - nothing, to run the command as it is;
+   * - `{ args }`, to run another;
+   * - `{ code, log }`, to run nothing and exit so (a `code` of null is an exception in the wrapper);
+   * - `{ hang: 'until cancelled' }` or `{ hang: 'for ever' }`.
+   * With the last two, `positionsMs` lists statistics to send first.
+   */
+  script: () => {},
+  /** From the call until the id is known, and from then until the session's thread starts. */
+  idDelayMs: 0,
+  startDelayMs: 0,
+  /** `{ id, program, args, state, code, log }` for every session, with the arguments as given. */
+  sessions: [],
+  /** The sessions that the library still holds in memory, by id. */
+  history: new Map(),
+
+  running: () => ffmpegKit.sessions.filter(({ state }) => state !== 'ended'),
+
+  /** As in an app that was built without the package. */
+  unlink() {
+    delete NativeModules.FFmpegKitReactNativeModule;
+  },
+
+  reset() {
+    for (const session of ffmpegKit.running()) {
+      session.state = 'ended';
+      session.child?.kill('SIGKILL');
+    }
+    Object.assign(ffmpegKit, { script: () => {}, idDelayMs: 5, startDelayMs: 5, sessions: [] });
+    ffmpegKit.history.clear();
+    addresses.clear();
+    NativeModules.FFmpegKitReactNativeModule = {};
+  },
+};
+
+/** Puts the real file in place of an `ffkitsaf:` address, if the command may and can open it. */
+function openAddresses(args) {
+  const whitelist = args.indexOf('-protocol_whitelist');
+  const allowed = whitelist < 0 || args[whitelist + 1].split(',').includes('ffkitsaf');
+  return args.map(arg => {
+    const file = allowed && addresses.get(arg);
+    addresses.delete(arg);
+    return file ? `file:${file}` : arg;
+  });
+}
+
+function runProgram(session, args, sendPosition) {
+  const progress = session.program === 'ffmpeg' ? ['-progress', 'pipe:3'] : [];
+  const child = spawn(session.program, [...progress, ...openAddresses(args)], {
+    stdio: ['ignore', 'pipe', 'pipe', 'pipe'],
+  });
+  session.child = child;
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', text => (session.log += text));
+  }
+  createInterface({ input: child.stdio[3] }).on('line', line => {
+    const [key, value] = line.split('=');
+    if (key === 'out_time_us') {
+      sendPosition(Number(value) / 1000 || 0);
+    }
+  });
+  if (session.program === 'ffmpeg') {
+    session.interrupt = () => child.killed || child.kill('SIGTERM');
+  }
+  return new Promise((resolve, reject) => {
+    child.on('error', reject);
+    child.on('close', code => resolve(child.killed ? CANCELLED : code));
+  });
+}
+
+async function perform(session, sendPosition) {
+  const { program, args } = session;
+  const act = (await ffmpegKit.script({ program, args })) ?? { args };
+  session.state = 'running';
+  if (act.args) {
+    return runProgram(session, act.args, sendPosition);
+  }
+  act.positionsMs?.forEach(sendPosition);
+  session.log = act.log ?? '';
+  if (!act.hang) {
+    return act.code;
+  }
+  return new Promise(resolve => {
+    if (act.hang === 'until cancelled') {
+      session.interrupt = () => resolve(CANCELLED);
+    }
+  });
+}
+
+function held(id) {
+  if (!ffmpegKit.history.has(id)) {
+    throw new Error('Session not found.');
+  }
+  return ffmpegKit.history.get(id);
+}
+
+const executor = program => async (args, onComplete, onLog, onStatistics) => {
+  const id = ++lastId;
+  const session = { id, program, args, state: 'queued', code: null, log: '' };
+  ffmpegKit.sessions.push(session);
+  ffmpegKit.history.set(id, session);
+  if (ffmpegKit.history.size > HISTORY_SIZE) {
+    ffmpegKit.history.delete(ffmpegKit.history.keys().next().value);
+  }
+  const handle = {
+    getSessionId: () => id,
+    async getReturnCode() {
+      const { code } = held(id);
+      return { getValue: () => code };
+    },
+    getAllLogsAsString: async () => held(id).log,
+  };
+  const sendPosition = ms => ffmpegKit.history.has(id) && onStatistics?.({ getTime: () => ms });
+
+  await sleep(ffmpegKit.idDelayMs);
+  sleep(ffmpegKit.startDelayMs).then(async () => {
+    if (session.state === 'queued') {
+      session.code = await perform(session, sendPosition);
+      session.state = 'ended';
+    }
+    if (ffmpegKit.history.has(id)) {
+      onComplete(handle);
+    }
+  });
+  return handle;
+};
+
+ffmpegKit.library = {
+  FFmpegKit: {
+    executeWithArgumentsAsync: executor('ffmpeg'),
+    async cancel(id) {
+      ffmpegKit.sessions.find(session => session.id === id)?.interrupt?.();
+    },
+  },
+  FFprobeKit: { executeWithArgumentsAsync: executor('ffprobe') },
+  FFmpegKitConfig: {
+    async disableLogs() {},
+    async deleteSession(id) {
+      ffmpegKit.history.delete(id);
+    },
+    async getSafParameterForRead(uri) {
+      const file = pickers.grants.get(uri);
+      if (!file) {
+        throw new Error(`SecurityException: Permission Denial: reading ${uri}`);
+      }
+      const address = `ffkitsaf:${++lastId}${path.extname(file)}`;
+      addresses.set(address, file);
+      return address;
+    },
+  },
+};
+
+module.exports = { ffmpegKit };

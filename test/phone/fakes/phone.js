@@ -1,0 +1,78 @@
+// Puts fakes in place of the phone's libraries. Import it before any of the app's modules, and call
+// `phone.reset()` before each test.
+
+const { AppState, NativeModules, Platform } = require('react-native');
+const { asyncStorage } = require('./asyncStorage');
+const { disk } = require('./disk');
+const { ffmpegKit } = require('./ffmpegKit');
+const { notifications } = require('./notifications');
+const { photos } = require('./photos');
+const { pickers } = require('./pickers');
+const { shareSheet } = require('./shareSheet');
+
+const screen = { keptAwake: false };
+const stateListeners = new Set();
+
+const libraries = {
+  '@dr.pogodin/react-native-fs': disk.library,
+  '@react-native-camera-roll/camera-roll': photos.cameraRoll,
+  '@react-native-documents/picker': pickers.documentPicker,
+  '@sayem314/react-native-keep-awake': {
+    activateKeepAwake: () => (screen.keptAwake = true),
+    deactivateKeepAwake: () => (screen.keptAwake = false),
+  },
+  'react-native-image-picker': pickers.imagePicker,
+  'react-native-notify-kit': notifications.library,
+  'react-native-permissions': photos.permissions,
+  'react-native-share': shareSheet.library,
+};
+for (const [name, library] of Object.entries(libraries)) {
+  jest.doMock(name, () => library);
+}
+jest.doMock('ffmpeg-kit-next-react-native', () => ffmpegKit.library, { virtual: true });
+NativeModules.RNCAsyncStorage = asyncStorage.nativeModule;
+
+AppState.addEventListener = (event, listener) => {
+  const subscription = { event, listener, remove: () => stateListeners.delete(subscription) };
+  stateListeners.add(subscription);
+  return subscription;
+};
+
+const phone = {
+  asyncStorage,
+  disk,
+  ffmpegKit,
+  notifications,
+  photos,
+  pickers,
+  screen,
+  shareSheet,
+
+  /** A fresh install, in the foreground. `version` is Android's API level. */
+  reset({ os = 'android', version = os === 'android' ? 35 : '18.0' } = {}) {
+    Object.defineProperties(Platform, {
+      OS: { value: os, configurable: true },
+      Version: { value: version, configurable: true },
+    });
+    AppState.currentState = 'active';
+    screen.keptAwake = false;
+    [ffmpegKit, asyncStorage, disk, notifications, photos, pickers, shareSheet].forEach(fake =>
+      fake.reset(),
+    );
+  },
+
+  /** 'active', 'inactive' or 'background'. */
+  setAppState(state) {
+    AppState.currentState = state;
+    [...stateListeners]
+      .filter(({ event }) => event === 'change')
+      .forEach(({ listener }) => listener(state));
+  },
+};
+
+afterAll(() => {
+  ffmpegKit.reset();
+  disk.destroy();
+});
+
+module.exports = { phone };

@@ -1,0 +1,74 @@
+import { phone } from './fakes/phone';
+import fs from 'node:fs';
+import path from 'node:path';
+import { files } from '../../src/utils/device/files';
+import { outputPath, scratchPath, thumbnailPath } from '../../src/utils/device/folders';
+import { AWKWARD } from './awkwardName';
+
+const { disk } = phone;
+const NAME = `${AWKWARD}.mp4`;
+
+describe.each(['android', 'ios'])('files on %s', os => {
+  beforeEach(async () => {
+    phone.reset({ os });
+    await files.prepare();
+  });
+
+  test('a fresh install has no outputs', async () => {
+    expect(await files.listOutputs()).toEqual({});
+  });
+
+  test('an output is listed under its name, and its URL leads back to it', async () => {
+    fs.writeFileSync(outputPath(NAME), 'video');
+    expect(await files.listOutputs()).toEqual({ [NAME]: 5 });
+    expect(disk.resolveUrl(files.outputUrl(NAME))).toBe(outputPath(NAME));
+    expect(disk.resolveUrl(files.thumbnailUrl('job-1'))).toBe(thumbnailPath('job-1'));
+  });
+
+  test('removing takes only what is named, and succeeds a second time', async () => {
+    for (const file of [outputPath(NAME), outputPath('other.mp4'), thumbnailPath('job-1')]) {
+      fs.writeFileSync(file, 'x');
+    }
+    for (let time = 0; time < 2; time++) {
+      await files.removeOutput(NAME);
+      await files.removeThumbnail('job-1');
+    }
+    expect(disk.appFiles()).toEqual(['documents/outputs/other.mp4']);
+  });
+
+  test("a launch sweeps an earlier run's files, and keeps the outputs", async () => {
+    const earlierRun = path.join(disk.documents, 'runs', 'earlier');
+    fs.mkdirSync(earlierRun);
+    fs.writeFileSync(path.join(earlierRun, 'partial-1.mp4'), 'x');
+    fs.writeFileSync(outputPath('kept.mp4'), 'x');
+    await files.prepare();
+    expect(disk.appFiles()).toEqual(['documents/outputs/kept.mp4']);
+  });
+
+  test('preparing again in the same run leaves a running job its files', async () => {
+    const partial = scratchPath();
+    fs.writeFileSync(partial, 'x');
+    await files.prepare();
+    expect(fs.existsSync(partial)).toBe(true);
+  });
+
+  test('free space is what the disk reports', async () => {
+    disk.freeBytes = 5e9;
+    expect(await files.freeBytes()).toBe(5e9);
+  });
+});
+
+test('on iOS a launch sweeps a copy that the Photos picker left', async () => {
+  phone.reset({ os: 'ios' });
+  fs.writeFileSync(path.join(disk.temporary, 'IMG_0001.mov'), 'x');
+  await files.prepare();
+  expect(disk.appFiles()).toEqual([]);
+});
+
+test('on iOS every folder of ours is kept out of backups', async () => {
+  phone.reset({ os: 'ios' });
+  await files.prepare();
+  const folders = fs.readdirSync(disk.documents).map(name => path.join(disk.documents, name));
+  expect(folders).toHaveLength(3);
+  expect([...disk.excludedFromBackup]).toEqual(expect.arrayContaining(folders));
+});
