@@ -8,7 +8,7 @@ import { readLines } from './lines';
 
 const LOG_TAIL = 4096;
 const CANCEL_EVERY_MS = 250;
-const CANCEL_ATTEMPTS = 40;
+const CANCEL_ATTEMPTS = 20;
 
 /** FFmpeg exits with 0 if a cancel finds it opening its input, so its own code cannot be passed on. */
 const CANCELLED: Exit = { code: 255, log: '' };
@@ -27,9 +27,8 @@ async function addressOf(kit: Kit, input: string): Promise<string> {
 }
 
 /**
- * Cancels until the session ends, since FFmpegKitNext forgets a cancel that comes before its thread
- * has started. A cancel only interrupts reading and writing: a thread stuck in a hardware encoder
- * never sees it, ffprobe ignores it, and neither can be killed. Those are left behind after ten seconds.
+ * Repeats the cancel for a while, since FFmpegKitNext forgets one that comes before the session's
+ * thread has started. ffprobe ignores a cancel and runs to its end.
  */
 async function stop(kit: Kit, session: KitSession, completion: Promise<true>): Promise<void> {
   for (let attempt = 0; attempt < CANCEL_ATTEMPTS; attempt++) {
@@ -39,6 +38,7 @@ async function stop(kit: Kit, session: KitSession, completion: Promise<true>): P
       return;
     }
   }
+  await completion;
 }
 
 function start(input: string, launch: Launch): Session {

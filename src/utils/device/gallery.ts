@@ -8,6 +8,7 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
+import { safeName } from '../media/names';
 import { fileUrl, outputPath } from './folders';
 import type { Gallery } from './types';
 
@@ -34,7 +35,7 @@ async function askAndroid(album: string): Promise<string | null> {
     }
   }
   // Here an album is a folder. A slash would lead out of it, and a leading dot would hide it.
-  return album.trim().replace(/^\.|[\\/:*?"<>|]/g, '_');
+  return safeName(album);
 }
 
 export const gallery: Gallery = {

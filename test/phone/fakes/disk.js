@@ -58,6 +58,7 @@ disk.library = {
   exists: async file => fs.existsSync(plain(file)),
   stat: async file => describe(plain(file)),
   unlink: async file => fs.rmSync(plain(file), { recursive: true }),
+  writeFile: async (file, text) => fs.writeFileSync(plain(file), text),
   getFSInfo: async () => ({ freeSpace: disk.freeBytes, totalSpace: 128e9 }),
 
   async mkdir(folder, options = {}) {
