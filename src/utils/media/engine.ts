@@ -33,6 +33,8 @@ export interface Workshop {
   engine: Engine;
   /** In the order to try them. */
   encoders: readonly Encoder[];
+  /** Writes a small ASCII file, such as the colour table for HDR. */
+  write(path: string, text: string): Promise<void>;
   /** Deletes a file, if it is there. */
   remove(path: string): Promise<void>;
   /** Calls back once a second until the returned function is called. */

@@ -1,0 +1,82 @@
+import type { Encoder } from '../encoders';
+import { escapeOnce } from './escape';
+import { OWN_ROTATION, pictureFilters, shrinkFactor } from './filters';
+import { inputArguments } from './input';
+import type { AudioPlan, Plan, VideoPlan } from '../plan';
+
+export interface Attempt {
+  encoder: Encoder;
+  bitrateBps: number;
+  outputPath: string;
+  tablePath: string;
+}
+
+/** x264 counts in whole kbps. */
+const MIN_BITRATE_BPS = 2000;
+
+/** Smoothing frames that no other frame builds on is wasted when they are shrunk anyway. */
+const decoding = (video: VideoPlan, encoder: Encoder) => [
+  ...(encoder.decoding ?? []),
+  ...(shrinkFactor(video) >= 1.4 ? ['-skip_loop_filter:v', 'noref'] : []),
+  ...OWN_ROTATION,
+];
+
+function picture(video: VideoPlan, attempt: Attempt): string[] {
+  const { encoder } = attempt;
+  const bitrateBps = Math.max(MIN_BITRATE_BPS, Math.round(attempt.bitrateBps));
+  const filters = [
+    ...(video.dropsFrames ? [`fps=${video.frameRate}`] : []),
+    ...pictureFilters(video, encoder.pixelFormat, attempt.tablePath),
+  ];
+  return [
+    ...['-map', `0:${video.index}`, '-vf', filters.join(',')],
+    // Repeats frames after the filters, to fill a variable rate's pauses and a late start.
+    ...['-fps_mode', 'cfr', '-r', String(video.frameRate)],
+    ...['-c:v', encoder.name, '-b:v', String(bitrateBps)],
+    ...encoder.options({ bitrateBps, frameRate: video.frameRate, durationMs: video.endMs }),
+  ];
+}
+
+function sound(audio: AudioPlan): string[] {
+  const map = ['-map', `0:${audio.index}`];
+  if (audio.copy) {
+    return [...map, '-c:a', 'copy'];
+  }
+  return [
+    ...map,
+    // Fills gaps and a late start with silence, since many players count samples.
+    ...['-af', 'aresample=async=1:min_hard_comp=0.04:first_pts=0'],
+    ...['-ac', String(audio.channels), '-ar', String(audio.sampleRate)],
+    ...['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', String(audio.bitrateBps)],
+  ];
+}
+
+const metadata = ({ capturedAt }: Plan) => [
+  ...['-map_metadata', '-1', '-map_chapters', '-1'],
+  ...(capturedAt ? ['-metadata', `creation_time=${capturedAt}`] : []),
+];
+
+/** Healthy files have a few frames that fail to decode. More would show as a frozen picture. */
+function damageLimit({ durationMs, leadInMs }: VideoPlan): string[] {
+  const share = Math.min(0.9, 0.01 + (500 + leadInMs) / durationMs);
+  return ['-max_error_rate', share.toFixed(3)];
+}
+
+const output = ({ encoder, outputPath }: Attempt) =>
+  encoder.viaTee
+    ? [
+        ...['-flags:a', '+global_header', '-f', 'tee'],
+        `[f=mp4:movflags=+faststart]${escapeOnce(`file:${outputPath}`)}`,
+      ]
+    : ['-movflags', '+faststart', '-f', 'mp4', `file:${outputPath}`];
+
+export const encodeArguments = (plan: Plan, attempt: Attempt, inputUrl: string): string[] => [
+  ...['-nostdin', '-y'],
+  ...damageLimit(plan.video),
+  ...decoding(plan.video, attempt.encoder),
+  ...inputArguments(inputUrl),
+  ...picture(plan.video, attempt),
+  ...(plan.audio ? sound(plan.audio) : []),
+  ...metadata(plan),
+  ...output(attempt),
+];

@@ -1,0 +1,32 @@
+/** One line of ffprobe's compact format: a stream, a packet or the container. */
+export type Fields = Partial<Record<string, string>>;
+
+/** Keys are lower-cased, since Matroska's tags are in capitals. Side data loses its long prefix. */
+export function parseLine(line: string): { section: string; fields: Fields } {
+  const [section = '', ...pairs] = line.trimEnd().split(/(?<!\\)\|/);
+  const fields: Fields = {};
+  for (const pair of pairs) {
+    const equals = pair.indexOf('=');
+    const key = pair.slice(0, equals).toLowerCase();
+    const value = pair.slice(equals + 1);
+    if (value !== 'N/A' && value !== 'unknown') {
+      fields[key.startsWith('side_dat') ? key.slice(key.indexOf(':') + 1) : key] = value;
+    }
+    if (value.startsWith('Encryption') || key === 'tag:enc_key_id') {
+      fields.encrypted = '1';
+    }
+  }
+  return { section, fields };
+}
+
+export function finite(text: string | undefined): number | undefined {
+  const value = text ? Number(text) : NaN;
+  return Number.isFinite(value) ? value : undefined;
+}
+
+/** Reads `12`, `30000/1001` or `4:3`. ffprobe prints an unknown value as zero. */
+export function positive(text: string | undefined): number | undefined {
+  const [top = '', bottom = '1'] = (text ?? '').split(/[/:]/);
+  const value = Number(top) / Number(bottom);
+  return Number.isFinite(value) && value > 0 ? value : undefined;
+}

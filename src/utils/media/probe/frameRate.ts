@@ -1,0 +1,42 @@
+const USUAL_RATES = [24000 / 1001, 24, 25, 30000 / 1001, 30, 48, 50, 60000 / 1001, 60, 120, 240];
+
+/** A slower grid would move the frames of an uneven slide show by a time that shows. */
+const SLOWEST_MEASURED = 10;
+
+const near = (a: number, b: number) => Math.abs(a / b - 1) < 0.02;
+
+/** The rate of the quickest quarter of the frames, so that a still stretch does not drag it down. */
+function busyRate(times: readonly number[]): number {
+  const sorted = [...times].sort((a, b) => a - b);
+  const gaps = sorted
+    .map((time, i) => time - (sorted[i - 1] ?? time))
+    .filter(gap => gap > 0.0005)
+    .sort((a, b) => a - b);
+  const quick = gaps[Math.floor(gaps.length / 4)];
+  if (quick === undefined) {
+    return 0;
+  }
+  // The mean of the like gaps cancels the jitter of a coarse clock.
+  const alike = gaps.filter(gap => gap > quick * 0.6 && gap < quick * 1.2 + 0.001);
+  return alike.length / alike.reduce((sum, gap) => sum + gap);
+}
+
+/**
+ * One steady rate that keeps the motion. `stated` is the header's, and may be a clock rate such as
+ * 1000, so it counts only where the packets agree.
+ */
+export function steadyRate(facts: {
+  times: readonly number[];
+  mean: number;
+  stated: number | undefined;
+}): number {
+  const { times, mean, stated } = facts;
+  const measured = Math.max(busyRate(times), mean);
+  if (stated && near(measured, stated) && near(mean, stated)) {
+    return stated;
+  }
+  const [usual] = USUAL_RATES.filter(rate => near(measured, rate)).sort(
+    (a, b) => Math.abs(a - measured) - Math.abs(b - measured),
+  );
+  return usual ?? Math.max(SLOWEST_MEASURED, Math.ceil(measured));
+}

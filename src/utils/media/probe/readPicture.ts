@@ -1,0 +1,61 @@
+import { finite, positive, type Fields } from './fields';
+import type { Colour, Hdr, Orientation, Picture } from '../source';
+
+const CURVES: Partial<Record<string, Hdr['curve']>> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
+const DOLBY_BASE_CURVES: typeof CURVES = { 1: 'pq', 4: 'hlg', 6: 'pq' };
+const GAMUTS: Partial<Record<string, Hdr['gamut']>> = {
+  bt709: 'bt709',
+  smpte431: 'p3',
+  smpte432: 'p3',
+};
+
+/** The `rotation` field hides mirroring, so this reads the matrix: three rows of `offset: a b u`. */
+function readOrientation(matrix = ''): Orientation {
+  const [a = 1, b = 0, , c = 0, d = 1] = (matrix.replace(/\d+:/g, '').match(/-?\d+/g) ?? []).map(
+    Number,
+  );
+  return Math.abs(b) > Math.abs(a)
+    ? { transposed: true, flipX: c < 0, flipY: b < 0 }
+    : { transposed: false, flipX: a < 0, flipY: d < 0 };
+}
+
+function readHdr(stream: Fields): Hdr | null {
+  const curve =
+    CURVES[stream.color_transfer ?? ''] ??
+    DOLBY_BASE_CURVES[stream.dv_bl_signal_compatibility_id ?? ''];
+  return curve ? { curve, gamut: GAMUTS[stream.color_primaries ?? ''] ?? 'bt2020' } : null;
+}
+
+function readColour(stream: Fields, width: number, height: number): Colour {
+  if (/rgb|bgr|gbr|pal8/.test(stream.pix_fmt ?? '')) {
+    return 'rgb';
+  }
+  const tags = [stream.color_space, stream.color_primaries, stream.color_transfer];
+  if (stream.color_space && stream.color_space !== 'gbr' && !tags.includes('reserved')) {
+    return 'tagged';
+  }
+  return Math.max(width, height) >= 1280 || Math.min(width, height) > 576
+    ? 'untagged-hd'
+    : 'untagged-sd';
+}
+
+export function readPicture(stream: Fields): Picture {
+  // The container's own crop, as in Live Photos. FFmpeg applies it before our filters.
+  const cropped = (side: string, ...edges: string[]) =>
+    edges.reduce(
+      (left, edge) => left - (finite(stream[`crop_${edge}`]) ?? 0),
+      Number(stream[side]),
+    );
+  const pixelAspect = positive(stream.sample_aspect_ratio) ?? 1;
+  const width = Math.round(cropped('width', 'left', 'right') * pixelAspect);
+  const height = cropped('height', 'top', 'bottom');
+  const orientation = readOrientation(stream.displaymatrix);
+  return {
+    width: orientation.transposed ? height : width,
+    height: orientation.transposed ? width : height,
+    orientation,
+    interlaced: /^[tb]{2}$/.test(stream.field_order ?? ''),
+    colour: readColour(stream, width, height),
+    hdr: readHdr(stream),
+  };
+}
