@@ -1,0 +1,35 @@
+import { readdirSync, statSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import express, { Router } from 'express';
+import * as v from 'valibot';
+import { freeBytes } from '../disk';
+import { folders, makeFolders } from './folders';
+import { Id, OutputName } from './schemas';
+
+export const outputPath = (name: unknown) => join(folders.outputs, v.parse(OutputName, name));
+export const thumbnailPath = (id: unknown) => join(folders.thumbnails, `${v.parse(Id, id)}.jpg`);
+
+export const fileRoutes = Router()
+  .post('/folders', async (_request, response) => {
+    await makeFolders();
+    response.end();
+  })
+  .get('/free', async (_request, response) => {
+    response.json(await freeBytes(folders.root));
+  })
+  .get('/outputs', async (_request, response) => {
+    await makeFolders();
+    const names = readdirSync(folders.outputs).filter(name => v.is(OutputName, name));
+    response.json(Object.fromEntries(names.map(name => [name, statSync(outputPath(name)).size])));
+  })
+  .delete('/outputs/:name', async (request, response) => {
+    await rm(outputPath(request.params.name), { force: true });
+    response.end();
+  })
+  .delete('/thumbnails/:id.jpg', async (request, response) => {
+    await rm(thumbnailPath(request.params.id), { force: true });
+    response.end();
+  })
+  .use('/outputs', express.static(folders.outputs))
+  .use('/thumbnails', express.static(folders.thumbnails));

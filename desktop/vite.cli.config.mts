@@ -1,0 +1,15 @@
+import { defineConfig } from 'vite';
+
+/** The command line and the host, with their libraries inside, so that they start quickly. */
+export default defineConfig({
+  root: import.meta.dirname,
+  logLevel: 'warn',
+  ssr: { noExternal: true },
+  build: {
+    ssr: 'cli.ts',
+    target: 'node20',
+    outDir: '../dist',
+    emptyOutDir: true,
+    rolldownOptions: { output: { entryFileNames: '[name].mjs', chunkFileNames: '[name].mjs' } },
+  },
+});

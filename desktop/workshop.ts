@@ -1,0 +1,58 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { rm, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { createInterface } from 'node:readline';
+import { DESKTOP_ENCODERS } from '../src/utils/media/encoders';
+import type { Exit, Session, Workshop } from '../src/utils/media/engine';
+import { Failure } from '../src/utils/media/failure';
+
+const LOG_CHARACTERS = 8000;
+const PROGRESS = ['-progress', 'pipe:1', '-stats_period', '0.2'];
+
+/** The job steps' platform in Node. `onEncoder` is told of each ffmpeg that it starts. */
+export function createWorkshop(
+  ffmpegFolder: string,
+  onEncoder?: (child: ChildProcess) => void,
+): Workshop {
+  function start(program: string, args: string[], onLine: (line: string) => void): Session {
+    const child = spawn(join(ffmpegFolder, program), args, { stdio: ['ignore', 'pipe', 'pipe'] });
+    let log = '';
+    child.stderr.setEncoding('utf8').on('data', (text: string) => {
+      log = (log + text).slice(-LOG_CHARACTERS);
+    });
+    createInterface({ input: child.stdout }).on('line', onLine);
+    if (program === 'ffmpeg') {
+      child.once('spawn', () => onEncoder?.(child));
+    }
+    return {
+      exit: new Promise<Exit>((settle, reject) => {
+        child.once('error', error => reject(new Failure('ENGINE_UNAVAILABLE', error.message)));
+        child.once('close', code => settle({ code: code ?? -1, log }));
+      }),
+      // A cancelled output is deleted, so there is nothing for FFmpeg to finish.
+      cancel: () => child.kill('SIGKILL'),
+    };
+  }
+
+  const urlOf = (path: string) => `file:${resolve(path)}`;
+
+  return {
+    engine: {
+      probe: (input, command, onLine) => start('ffprobe', command(urlOf(input)), onLine),
+      run: (input, command, onPosition) =>
+        start('ffmpeg', [...PROGRESS, ...command(urlOf(input))], line => {
+          const microseconds = /^out_time_us=(\d+)$/.exec(line)?.[1];
+          if (microseconds) {
+            onPosition(Number(microseconds) / 1000);
+          }
+        }),
+    },
+    encoders: DESKTOP_ENCODERS,
+    write: (path, text) => writeFile(path, text),
+    remove: path => rm(path, { force: true }),
+    everySecond(tick) {
+      const timer = setInterval(tick, 1000);
+      return () => clearInterval(timer);
+    },
+  };
+}
