@@ -44,9 +44,10 @@ describe.each(['android', 'ios'])('for %s', platform => {
       );
       expect(fs.statSync(`${bundle}.hbc`).size).toBeGreaterThan(0);
 
-      const sources = JSON.parse(fs.readFileSync(`${bundle}.map`, 'utf8')).sources.map(source =>
-        path.relative(ROOT, source),
-      );
+      const { sections } = JSON.parse(fs.readFileSync(`${bundle}.map`, 'utf8'));
+      const sources = sections
+        .flatMap(({ map }) => map.sources)
+        .map(source => path.relative(ROOT, source));
       const desktopOnly =
         /^(desktop|test)\/|^(?!node_modules\/).*\.web\.|\/react-(native-web|dom)\//;
       expect(sources).toContain('src/utils/device/engine.ts');

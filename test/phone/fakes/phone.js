@@ -1,6 +1,7 @@
 // Puts fakes in place of the phone's libraries. Import it before any of the app's modules, and call
 // `phone.reset()` before each test.
 
+require('react-native-gesture-handler/jestSetup');
 const { AppState, NativeModules, Platform } = require('react-native');
 const { asyncStorage } = require('./asyncStorage');
 const { disk } = require('./disk');
@@ -25,11 +26,16 @@ const libraries = {
   'react-native-notify-kit': notifications.library,
   'react-native-permissions': photos.permissions,
   'react-native-share': shareSheet.library,
+  'react-native-video': { __esModule: true, default: 'Video' },
 };
 for (const [name, library] of Object.entries(libraries)) {
   jest.doMock(name, () => library);
 }
 jest.doMock('ffmpeg-kit-next-react-native', () => ffmpegKit.library, { virtual: true });
+jest.doMock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 NativeModules.RNCAsyncStorage = asyncStorage.nativeModule;
 
 AppState.addEventListener = (event, listener) => {
