@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { estimatedBytes } from '../src/utils/media/estimate';
 import { asFailure, Failure } from '../src/utils/media/failure';
-import { planNotices } from '../src/utils/media/notices';
+import { pictureNotices, sizeNotices } from '../src/utils/media/notices';
 import { describeChange } from '../src/utils/media/savings';
 import { formatBytes } from '../src/utils/media/units';
 import { compressFile, type Listener } from './compressFile';
@@ -22,7 +22,7 @@ const terminal: Listener = {
   onPlan(plan) {
     if (process.stderr.isTTY) {
       const estimate = `Estimated size: ${formatBytes(estimatedBytes(plan))}`;
-      console.error([...planNotices(plan), estimate].join('\n'));
+      console.error([...pictureNotices(plan), ...sizeNotices(plan), estimate].join('\n'));
     }
   },
   onProgress(fraction) {

@@ -29,7 +29,7 @@ export function jobRoutes(workshop: Workshop, stop: AbortSignal): Router {
   return Router()
     .put('/:id', express.json(), async (request, response) => {
       const id = v.parse(Id, request.params.id);
-      const { copyId, outputName, plan } = v.parse(JobOrder, request.body);
+      const { outputName, plan } = v.parse(JobOrder, request.body);
       if (running) {
         throw new Failure('BUSY');
       }
@@ -41,7 +41,7 @@ export function jobRoutes(workshop: Workshop, stop: AbortSignal): Router {
       response.type('application/x-ndjson').flushHeaders();
 
       const task = {
-        input: copyPath(copyId),
+        input: copyPath(id),
         plan,
         scratchStem: join(folders.scratch, id),
         thumbnailPath: thumbnailPath(id),

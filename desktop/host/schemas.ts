@@ -55,4 +55,4 @@ export const Id = v.pipe(v.string(), v.uuid());
 export const Offset = v.pipe(v.string(), v.transform(Number), count);
 export const OutputName = v.pipe(v.string(), v.regex(/^[^./\\\0][^/\\\0]*\.mp4$/));
 export const StoreKey = v.pipe(v.string(), v.regex(/^[a-z\d][a-z\d.-]{0,99}$/i));
-export const JobOrder = v.object({ copyId: Id, outputName: OutputName, plan });
+export const JobOrder = v.object({ outputName: OutputName, plan });

@@ -7,7 +7,7 @@ import type { Plan } from './plan';
 import type { Picture } from './source';
 import { writeFrame } from './still';
 
-const THUMBNAIL_SHORT_SIDE = 240;
+const THUMBNAIL_SHORT_SIDE = 360;
 /** Past a fade from black. */
 const THUMBNAIL_AT_MS = 500;
 

@@ -2,11 +2,14 @@ import { MAX_FRAME_RATE } from './compress';
 import { estimatedBytes } from './estimate';
 import type { Plan } from './plan';
 
-/** What a plan does that the user did not ask for, or would not expect. */
-export function planNotices(plan: Plan): string[] {
-  return [
-    plan.video.from.hdr && 'This HDR video becomes standard colour, which every screen can show.',
-    plan.video.dropsFrames && `The frame rate becomes ${MAX_FRAME_RATE} frames a second.`,
-    estimatedBytes(plan) > plan.sourceBytes * 0.9 && 'There is little to save with these settings.',
+/** What a plan does to the picture that the user did not ask for. */
+export const pictureNotices = ({ video }: Plan): string[] =>
+  [
+    video.from.hdr && 'This HDR video becomes standard colour, which every screen can show.',
+    video.dropsFrames && `The frame rate becomes ${MAX_FRAME_RATE} frames a second.`,
   ].filter(notice => typeof notice === 'string');
-}
+
+export const sizeNotices = (plan: Plan): string[] =>
+  estimatedBytes(plan) > plan.sourceBytes * 0.9
+    ? ['There is little to save with these settings.']
+    : [];

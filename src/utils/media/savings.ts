@@ -13,7 +13,8 @@ export function sizeChange(before: number, after: number): SizeChange {
   if (after > before) {
     return { direction: 'larger', figure: `+${Math.max(1, percent)}%` };
   }
-  const figure = percent > MAX_SAVING_PCT ? `${MAX_SAVING_PCT}%+` : `${percent}%`;
+  const overLimit = after * 100 < before * (100 - MAX_SAVING_PCT);
+  const figure = overLimit ? `${MAX_SAVING_PCT}%+` : `${percent}%`;
   return { direction: 'smaller', figure };
 }
 

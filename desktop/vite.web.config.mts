@@ -1,0 +1,29 @@
+import { defineConfig } from 'vite';
+
+const endings = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+
+/** The phone's screens, on react-native-web. */
+export default defineConfig({
+  root: `${import.meta.dirname}/web`,
+  logLevel: 'warn',
+  define: { global: 'globalThis', __DEV__: 'false' },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: [...endings.map(ending => `.web${ending}`), ...endings],
+  },
+  build: {
+    outDir: '../../dist/web',
+    emptyOutDir: true,
+    // It is loaded from this computer, in one piece.
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      // React Native's libraries ship JSX in .js files, and hints for other bundlers.
+      moduleTypes: { '.js': 'jsx' },
+      onLog(level, log, report) {
+        if (!log.id?.includes('node_modules')) {
+          report(level, log);
+        }
+      },
+    },
+  },
+});

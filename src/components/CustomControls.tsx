@@ -1,0 +1,81 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Menu } from 'react-native-paper';
+import {
+  MAX_QUALITY_PCT,
+  MIN_QUALITY_PCT,
+  shortSideChoices,
+  type CompressSettings,
+} from '../utils/media/presets';
+import { SettingRow } from './SettingRow';
+import { TARGET, useColours } from './theme';
+import { Words } from './Words';
+
+interface Props {
+  settings: CompressSettings;
+  sourceShortSide: number;
+  onChange(change: Partial<CompressSettings>): void;
+}
+
+const nameOf = (side: number | null) => (side === null ? 'Original' : `${side}p`);
+
+export function CustomControls({ settings, sourceShortSide, onChange }: Props) {
+  const { primary, outline, outlineVariant } = useColours();
+  const [choosing, setChoosing] = useState(false);
+  const { targetShortSide, qualityPct } = settings;
+  return (
+    <>
+      <Menu
+        visible={choosing}
+        onDismiss={() => setChoosing(false)}
+        anchor={
+          <SettingRow
+            title="Resolution"
+            caption={nameOf(targetShortSide)}
+            control="menu-down"
+            onPress={() => setChoosing(true)}
+          />
+        }
+      >
+        {[null, ...shortSideChoices(sourceShortSide)].map(side => (
+          <Menu.Item
+            key={side}
+            title={nameOf(side)}
+            trailingIcon={side === targetShortSide ? 'check-bold' : undefined}
+            onPress={() => {
+              setChoosing(false);
+              onChange({ targetShortSide: side });
+            }}
+          />
+        ))}
+      </Menu>
+      <View style={[styles.quality, { borderColor: outlineVariant }]}>
+        <View aria-hidden style={styles.legend}>
+          <Words>Quality</Words>
+          <Words kind="action">{qualityPct}%</Words>
+        </View>
+        <Slider
+          aria-label="Quality"
+          aria-valuetext={`${qualityPct}%`}
+          minimumValue={MIN_QUALITY_PCT}
+          maximumValue={MAX_QUALITY_PCT}
+          step={5}
+          tapToSeek
+          value={qualityPct}
+          onValueChange={value => onChange({ qualityPct: Math.round(value) })}
+          minimumTrackTintColor={primary}
+          maximumTrackTintColor={outline}
+          thumbTintColor={primary}
+          style={styles.slider}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quality: { paddingTop: 10, borderBottomWidth: 1 },
+  legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  slider: { height: TARGET },
+});

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Glyph } from './Glyph';
+import { BLACK, useColours, YELLOW } from './theme';
+
+const TRAVEL = 96;
+const TRIGGER = 64;
+
+/** A swipe to the left uncovers a bin, and calls back on release. */
+export function SwipeRow({ onSwipe, children }: { onSwipe(): void; children: ReactNode }) {
+  const { background } = useColours();
+  const [translateX] = useState(() => new Animated.Value(0));
+  const pan = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: -16,
+    failOffsetY: [-12, 12],
+    onUpdate: ({ translationX }) =>
+      translateX.setValue(Math.max(-TRAVEL, Math.min(0, translationX))),
+    onDeactivate({ translationX, canceled }) {
+      Animated.timing(translateX, { toValue: 0, duration: 150, useNativeDriver: false }).start();
+      if (!canceled && translationX < -TRIGGER) {
+        onSwipe();
+      }
+    },
+  });
+  return (
+    <View style={styles.clip}>
+      <View style={styles.under}>
+        <Glyph name="delete" colour={BLACK} />
+      </View>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={{ backgroundColor: background, transform: [{ translateX }] }}>
+          {children}
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  under: {
+    position: 'absolute',
+    top: 1,
+    right: 1,
+    bottom: 1,
+    width: TRAVEL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: YELLOW,
+  },
+});

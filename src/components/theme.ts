@@ -1,0 +1,80 @@
+import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+
+export const YELLOW = '#FFD400';
+/** What stands on yellow, in both schemes. */
+export const BLACK = '#111111';
+export const TARGET = 48;
+export const RULE = 2;
+export const CORNER = 2;
+
+const condensed = (fontSize: number, lineHeight: number, letterSpacing = 0.3) =>
+  ({
+    fontFamily: 'BarlowCondensed-Bold',
+    // The file is the bold cut. Asking for bold as well would make Android look for another.
+    fontWeight: '400',
+    fontSize,
+    lineHeight,
+    letterSpacing,
+  }) as const;
+
+function paint(
+  base: MD3Theme,
+  palette: Record<'ground' | 'panel' | 'ink' | 'muted' | 'rule' | 'fault', string>,
+): MD3Theme {
+  const { ground, panel, ink, muted, rule, fault } = palette;
+  const raised = base.dark ? panel : ground;
+  return {
+    ...base,
+    roundness: CORNER / 4,
+    colors: {
+      ...base.colors,
+      primary: base.dark ? YELLOW : ink,
+      onPrimary: ground,
+      background: ground,
+      onBackground: ink,
+      surface: ground,
+      onSurface: ink,
+      surfaceVariant: panel,
+      onSurfaceVariant: muted,
+      inverseSurface: ink,
+      inverseOnSurface: ground,
+      inversePrimary: base.dark ? BLACK : YELLOW,
+      outline: muted,
+      outlineVariant: rule,
+      error: fault,
+      backdrop: 'rgba(0, 0, 0, 0.6)',
+      elevation: { ...base.colors.elevation, level2: raised, level3: raised },
+    },
+    fonts: {
+      ...base.fonts,
+      displayLarge: condensed(88, 92, -1),
+      displaySmall: condensed(44, 48, 0),
+      headlineMedium: condensed(30, 36),
+      headlineSmall: condensed(26, 32),
+      titleLarge: condensed(22, 28, 0.6),
+      titleMedium: condensed(18, 24, 0.6),
+      bodyLarge: { ...base.fonts.bodyLarge, letterSpacing: 0 },
+      bodyMedium: { ...base.fonts.bodyMedium, letterSpacing: 0 },
+    },
+  };
+}
+
+export const lightTheme = paint(MD3LightTheme, {
+  ground: '#FFFFFF',
+  panel: '#F1F1EF',
+  ink: BLACK,
+  muted: '#595955',
+  rule: '#D6D6D2',
+  fault: '#B3201A',
+});
+
+export const darkTheme = paint(MD3DarkTheme, {
+  ground: BLACK,
+  panel: '#222221',
+  ink: '#F5F5F2',
+  muted: '#B0B0AA',
+  rule: '#3B3B38',
+  fault: '#FF9088',
+});
+
+export const useColours = () => useTheme().colors;

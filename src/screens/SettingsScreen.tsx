@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { version } from '../../package.json';
+import { FolderPrompt } from '../components/FolderPrompt';
+import { PresetChips } from '../components/PresetChips';
+import { Prompt } from '../components/Prompt';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { SettingRow } from '../components/SettingRow';
+import { Words } from '../components/Words';
+import { selectJobs } from '../store/history';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectUnlisted } from '../store/outputs';
+import { changePrefs } from '../store/prefs';
+import { clearHistory, freeUnlisted } from '../store/removal';
+import { FIXED_PRESETS } from '../utils/media/presets';
+import { formatBytes, formatCount } from '../utils/media/units';
+import { StorageWarning } from './StorageWarning';
+import { useFreshOutputs } from './useFreshOutputs';
+
+const PRESET_CAPTIONS = { high: 'Full resolution', balanced: 'Up to 720p', max: 'Up to 480p' };
+
+function Preferences() {
+  const dispatch = useAppDispatch();
+  const { defaultPreset, keepNamePrefix, outputFolderName } = useAppSelector(state => state.prefs);
+  const [renaming, setRenaming] = useState(false);
+  return (
+    <>
+      <Section title="Default preset">
+        <PresetChips
+          label="Default preset"
+          presets={FIXED_PRESETS}
+          chosen={defaultPreset}
+          captionOf={preset => PRESET_CAPTIONS[preset]}
+          onChoose={preset => dispatch(changePrefs({ defaultPreset: preset }))}
+        />
+      </Section>
+      <Section title="New files">
+        <View>
+          <SettingRow
+            title="Folder name"
+            caption={`Saved to the album “${outputFolderName}”`}
+            control="pencil-outline"
+            onPress={() => setRenaming(true)}
+          />
+          <SettingRow
+            title="Keep original file name prefix"
+            caption={`Holiday.mov becomes ${keepNamePrefix ? 'Holiday' : 'video'}_compress_…`}
+            control={keepNamePrefix}
+            onPress={() => dispatch(changePrefs({ keepNamePrefix: !keepNamePrefix }))}
+          />
+        </View>
+      </Section>
+      {renaming && (
+        <FolderPrompt
+          name={outputFolderName}
+          onSave={name => dispatch(changePrefs({ outputFolderName: name }))}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function Housekeeping() {
+  const dispatch = useAppDispatch();
+  const rows = useAppSelector(state => selectJobs(state).length);
+  const unlisted = useAppSelector(selectUnlisted);
+  const [asking, setAsking] = useState<'clear' | 'free' | null>(null);
+  const close = () => setAsking(null);
+  const held = unlisted?.names.length
+    ? `${formatBytes(unlisted.bytes)} in ${formatCount(unlisted.names.length, 'file')}`
+    : null;
+  const noneHeld = unlisted ? 'None: My Files lists every file' : "Can't be counted now";
+  return (
+    <Section title="Storage">
+      <View>
+        <SettingRow
+          title="Clear history"
+          caption={rows > 0 ? 'Empty My Files, and keep the files' : 'My Files is empty'}
+          control="playlist-remove"
+          disabled={rows === 0}
+          onPress={() => setAsking('clear')}
+        />
+        <SettingRow
+          title="Delete unlisted files"
+          caption={held ? `${held} removed from My Files` : noneHeld}
+          control="delete-outline"
+          disabled={!held}
+          onPress={() => setAsking('free')}
+        />
+      </View>
+      {asking === 'clear' && (
+        <Prompt
+          title="Clear history?"
+          text={`This takes ${formatCount(rows, 'video')} off My Files and resets the total saved. The files stay until you delete unlisted files.`}
+          actions={[{ label: 'Clear', kind: 'danger', onPress: () => dispatch(clearHistory()) }]}
+          onClose={close}
+        />
+      )}
+      {asking === 'free' && held && (
+        <Prompt
+          title="Delete unlisted files?"
+          text={`This frees ${held}, and can't be undone. Your originals and any copies in the gallery stay.`}
+          actions={[{ label: 'Delete', kind: 'danger', onPress: () => dispatch(freeUnlisted()) }]}
+          onClose={close}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function SettingsScreen() {
+  useFreshOutputs();
+  return (
+    <Screen title="Settings" aboveTabs>
+      <StorageWarning />
+      <Preferences />
+      <Housekeeping />
+      <Section title="About">
+        <Words>All processing happens on this device. Your videos never leave it.</Words>
+        <Words kind="small" tone="muted">
+          Video Compressor {version}. This app uses FFmpeg, under the GNU Lesser General Public
+          License, version 3. FFmpeg's source is at ffmpeg.org, and that of its phone build at
+          github.com/arthenica/ffmpeg-kit-next.
+        </Words>
+      </Section>
+    </Screen>
+  );
+}

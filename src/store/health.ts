@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { FailureCode } from '../utils/media/failure';
+import type { Thunk } from './types';
+
+export interface Health {
+  /** History has been read, and what the last run left has been cleared up. */
+  launched: boolean;
+  readFailed: boolean;
+  damagedJobs: number;
+  writeFailure: FailureCode | null;
+}
+
+const initialState: Health = {
+  launched: false,
+  readFailed: false,
+  damagedJobs: 0,
+  writeFailure: null,
+};
+
+/** How storage is doing, so that the screens can tell the user. */
+export const healthSlice = createSlice({
+  name: 'health',
+  initialState,
+  reducers: {
+    healthChanged(health, { payload }: PayloadAction<Partial<Health>>) {
+      Object.assign(health, payload);
+    },
+  },
+});
+
+export const { healthChanged } = healthSlice.actions;
+
+export const retryWrite =
+  (): Thunk =>
+  (_dispatch, _getState, { flush }) =>
+    flush();

@@ -1,0 +1,25 @@
+import type { Presence } from './types';
+
+const title = document.title;
+let wakeLock: Promise<WakeLockSentinel | null> | undefined;
+
+/** Leaving the page ends the job, so the browser asks first. */
+const askBeforeLeaving = (event: Event) => event.preventDefault();
+
+/** The tab's title stands in for notifications. */
+export const presence: Presence = {
+  begin() {
+    addEventListener('beforeunload', askBeforeLeaving);
+    wakeLock = navigator.wakeLock.request().catch(() => null);
+  },
+  progress(percent) {
+    document.title = `${percent}% · ${title}`;
+  },
+  async end() {
+    removeEventListener('beforeunload', askBeforeLeaving);
+    document.title = title;
+    await (await wakeLock)?.release();
+  },
+  onSuspend: () => () => {},
+  resumed: async () => {},
+};
