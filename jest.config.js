@@ -6,7 +6,8 @@ const shared = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/support/setup.js',
+  testTimeout: 240_000,
   projects: [
     {
       ...shared,

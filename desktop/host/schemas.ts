@@ -42,6 +42,7 @@ const plan: v.GenericSchema<Plan> = v.object({
       copy: v.boolean(),
       bitrateBps: count,
       channels: whole(1, 2),
+      mixDown: v.boolean(),
       sampleRate: count,
       startMs: ms,
       endMs: ms,

@@ -26,30 +26,36 @@ export function CustomControls({ settings, sourceShortSide, onChange }: Props) {
   const { targetShortSide, qualityPct } = settings;
   return (
     <>
-      <Menu
-        visible={choosing}
-        onDismiss={() => setChoosing(false)}
-        anchor={
-          <SettingRow
-            title="Resolution"
-            caption={nameOf(targetShortSide)}
-            control="menu-down"
-            onPress={() => setChoosing(true)}
-          />
-        }
-      >
-        {[null, ...shortSideChoices(sourceShortSide)].map(side => (
-          <Menu.Item
-            key={side}
-            title={nameOf(side)}
-            trailingIcon={side === targetShortSide ? 'check-bold' : undefined}
-            onPress={() => {
-              setChoosing(false);
-              onChange({ targetShortSide: side });
-            }}
-          />
-        ))}
-      </Menu>
+      <View>
+        <SettingRow
+          title="Resolution"
+          caption={nameOf(targetShortSide)}
+          control="menu-down"
+          onPress={() => setChoosing(true)}
+        />
+        {/* Mounted only while open: a Menu that is opened as it fades out never shows again. */}
+        {choosing && (
+          <View style={StyleSheet.absoluteFill}>
+            <Menu
+              visible
+              onDismiss={() => setChoosing(false)}
+              anchor={<View style={styles.anchor} />}
+            >
+              {[null, ...shortSideChoices(sourceShortSide)].map(side => (
+                <Menu.Item
+                  key={side}
+                  title={nameOf(side)}
+                  trailingIcon={side === targetShortSide ? 'check-bold' : undefined}
+                  onPress={() => {
+                    setChoosing(false);
+                    onChange({ targetShortSide: side });
+                  }}
+                />
+              ))}
+            </Menu>
+          </View>
+        )}
+      </View>
       <View style={[styles.quality, { borderColor: outlineVariant }]}>
         <View aria-hidden style={styles.legend}>
           <Words>Quality</Words>
@@ -75,6 +81,7 @@ export function CustomControls({ settings, sourceShortSide, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
+  anchor: { height: 1 },
   quality: { paddingTop: 10, borderBottomWidth: 1 },
   legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   slider: { height: TARGET },

@@ -24,36 +24,43 @@ export function JobRow(props: Props) {
   const { surfaceVariant, outlineVariant } = useColours();
   return (
     <SwipeRow onSwipe={props.onRemove}>
-      <View role="listitem" style={[styles.row, { borderColor: outlineVariant }]}>
-        <TouchableRipple role="button" onPress={props.onOpen} style={styles.main}>
-          <>
-            <View aria-hidden style={[styles.thumbnail, { backgroundColor: surfaceVariant }]}>
-              {thumbnailUrl && <Image source={{ uri: thumbnailUrl }} style={styles.thumbnail} />}
-              <View style={styles.badge}>
-                <Glyph name={toolIcon} colour={BLACK} size={14} />
+      {swiping => (
+        <View role="listitem" style={[styles.row, { borderColor: outlineVariant }]}>
+          <TouchableRipple
+            role="button"
+            disabled={swiping}
+            onPress={props.onOpen}
+            style={styles.main}
+          >
+            <>
+              <View aria-hidden style={[styles.thumbnail, { backgroundColor: surfaceVariant }]}>
+                {thumbnailUrl && <Image source={{ uri: thumbnailUrl }} style={styles.thumbnail} />}
+                <View style={styles.badge}>
+                  <Glyph name={toolIcon} colour={BLACK} size={14} />
+                </View>
               </View>
-            </View>
-            <View style={styles.words}>
-              <Words kind="small" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-                {name}
-              </Words>
-              <Words kind="label">{sizes}</Words>
-              <Words kind="small" tone="muted">
+              <View style={styles.words}>
+                <Words kind="small" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+                  {name}
+                </Words>
+                <Words kind="label">{sizes}</Words>
                 <Words kind="small" tone={fault ? 'fault' : 'muted'}>
                   {saving ? `${status} · ${saving}` : status}
                 </Words>
-                {`\n${date}`}
-              </Words>
-            </View>
-          </>
-        </TouchableRipple>
-        <IconAction
-          icon="delete-outline"
-          tone="muted"
-          label={`Remove ${name}`}
-          onPress={props.onRemove}
-        />
-      </View>
+                <Words kind="small" tone="muted">
+                  {date}
+                </Words>
+              </View>
+            </>
+          </TouchableRipple>
+          <IconAction
+            icon="delete-outline"
+            tone="muted"
+            label={`Remove ${name}`}
+            onPress={props.onRemove}
+          />
+        </View>
+      )}
     </SwipeRow>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconAction } from './IconAction';
@@ -16,11 +16,14 @@ interface Props {
   aboveTabs?: boolean;
   /** The content is a list that scrolls by itself. */
   ownScrolling?: boolean;
+  /** Scrolls to the end when the content grows, to show controls that have just appeared. */
+  followEnd?: boolean;
   children?: ReactNode;
 }
 
 export function Screen(props: Props) {
-  const { title, onBack, corner, footer, aboveTabs, ownScrolling, children } = props;
+  const { title, onBack, corner, footer, aboveTabs, ownScrolling, followEnd, children } = props;
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const colours = useColours();
   return (
     <SafeAreaView
@@ -38,7 +41,12 @@ export function Screen(props: Props) {
         {ownScrolling ? (
           children
         ) : (
-          <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scroller}
+            onContentSizeChange={() => followEnd && scroller.current?.scrollToEnd()}
+            style={styles.fill}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}

@@ -32,12 +32,14 @@ export function SizeBars({ before, after }: { before: number; after: number }) {
       aria-label={`${figure} ${direction}, from ${formatBytes(before)} to ${formatBytes(after)}`}
       style={styles.plate}
     >
-      <Words kind="hero" tone="onYellow">
-        {figure}{' '}
-        <Words kind="title" tone="onYellow" style={styles.direction}>
+      <View style={styles.headline}>
+        <Words kind="hero" tone="onYellow">
+          {figure}
+        </Words>
+        <Words kind="title" tone="onYellow">
           {direction}
         </Words>
-      </Words>
+      </View>
       {bar('Before', before)}
       {bar('After', after)}
     </View>
@@ -46,8 +48,7 @@ export function SizeBars({ before, after }: { before: number; after: number }) {
 
 const styles = StyleSheet.create({
   plate: { gap: 6, padding: 16, paddingTop: 8, backgroundColor: YELLOW, borderRadius: CORNER },
-  // A nested line height would override the headline's on Android.
-  direction: { lineHeight: undefined },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,18 +7,28 @@ import { BLACK, useColours, YELLOW } from './theme';
 const TRAVEL = 96;
 const TRIGGER = 64;
 
+interface Props {
+  onSwipe(): void;
+  /** A browser clicks at the end of a drag, so the content takes no taps while `swiping`. */
+  children(swiping: boolean): ReactNode;
+}
+
 /** A swipe to the left uncovers a bin, and calls back on release. */
-export function SwipeRow({ onSwipe, children }: { onSwipe(): void; children: ReactNode }) {
+export function SwipeRow({ onSwipe, children }: Props) {
   const { background } = useColours();
   const [translateX] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
   const pan = usePanGesture({
     runOnJS: true,
     activeOffsetX: -16,
     failOffsetY: [-12, 12],
+    onActivate: () => setSwiping(true),
     onUpdate: ({ translationX }) =>
       translateX.setValue(Math.max(-TRAVEL, Math.min(0, translationX))),
     onDeactivate({ translationX, canceled }) {
-      Animated.timing(translateX, { toValue: 0, duration: 150, useNativeDriver: false }).start();
+      Animated.timing(translateX, { toValue: 0, duration: 150, useNativeDriver: false }).start(() =>
+        setSwiping(false),
+      );
       if (!canceled && translationX < -TRIGGER) {
         onSwipe();
       }
@@ -31,7 +41,7 @@ export function SwipeRow({ onSwipe, children }: { onSwipe(): void; children: Rea
       </View>
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={{ backgroundColor: background, transform: [{ translateX }] }}>
-          {children}
+          {children(swiping)}
         </Animated.View>
       </GestureDetector>
     </View>

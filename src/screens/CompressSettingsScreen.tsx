@@ -69,6 +69,7 @@ export function CompressSettingsScreen({ navigation }: StackProps<'CompressSetti
     <Screen
       title={TOOLS.compress.label}
       onBack={navigation.goBack}
+      followEnd={settings.preset === 'custom'}
       footer={
         <>
           {sizeNotices(plan).map(notice)}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { version } from '../../package.json';
 import { FolderPrompt } from '../components/FolderPrompt';
+import { Notice } from '../components/Notice';
 import { PresetChips } from '../components/PresetChips';
 import { Prompt } from '../components/Prompt';
 import { Screen } from '../components/Screen';
@@ -111,17 +112,21 @@ function Housekeeping() {
 }
 
 export function SettingsScreen() {
+  const damaged = useAppSelector(state => state.health.damagedPrefs);
   useFreshOutputs();
   return (
     <Screen title="Settings" aboveTabs>
       <StorageWarning />
+      {damaged && (
+        <Notice text="Your saved settings couldn't be read, so they began from the defaults." />
+      )}
       <Preferences />
       <Housekeeping />
       <Section title="About">
         <Words>All processing happens on this device. Your videos never leave it.</Words>
         <Words kind="small" tone="muted">
-          Video Compressor {version}. This app uses FFmpeg, under the GNU Lesser General Public
-          License, version 3. FFmpeg's source is at ffmpeg.org, and that of its phone build at
+          Video Compressor {version}. The phone app uses FFmpeg and FFmpegKitNext under the GNU
+          Lesser General Public License 3.0. Their source and licence are at ffmpeg.org and
           github.com/arthenica/ffmpeg-kit-next.
         </Words>
       </Section>

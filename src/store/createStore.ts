@@ -32,8 +32,8 @@ export function createStore(device: Device) {
 
   async function read(): Promise<Stored | undefined> {
     try {
-      const { state, damagedJobs } = await entries.read();
-      store.dispatch(healthChanged({ damagedJobs }));
+      const { state, ...damage } = await entries.read();
+      store.dispatch(healthChanged(damage));
       return state;
     } catch {
       store.dispatch(healthChanged({ readFailed: true }));

@@ -28,7 +28,7 @@ export class Entries {
     this.stored.set(PREFS_KEY, defaultPrefs);
   }
 
-  async read(): Promise<{ state: Stored; damagedJobs: number }> {
+  async read(): Promise<{ state: Stored; damagedJobs: number; damagedPrefs: boolean }> {
     const texts = await this.storage.readAll();
     const state: Stored = { history: {}, prefs: this.defaultPrefs };
     let damagedJobs = 0;
@@ -49,7 +49,7 @@ export class Entries {
       }
     }
     this.readFailed = false;
-    return { state, damagedJobs };
+    return { state, damagedJobs, damagedPrefs: this.damagedPrefs !== undefined };
   }
 
   /** Tries every change, then rejects if one failed. The next write tries that one again. */

@@ -7,6 +7,7 @@ export interface Health {
   launched: boolean;
   readFailed: boolean;
   damagedJobs: number;
+  damagedPrefs: boolean;
   writeFailure: FailureCode | null;
 }
 
@@ -14,6 +15,7 @@ const initialState: Health = {
   launched: false,
   readFailed: false,
   damagedJobs: 0,
+  damagedPrefs: false,
   writeFailure: null,
 };
 

@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdtempSync, readFileSync, renameSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 export const newFolder = () => mkdtempSync(join(process.env.TEST_FOLDER, 't-'));
@@ -42,7 +42,9 @@ export function largeClip() {
     const rate = '-b:v 13.2M -maxrate 13.2M -bufsize 2M -x264-params nal-hrd=cbr';
     const piece = clip('piece.mp4', picture('1920x1080'), '-t 6', H264, rate);
     const loop = ['-stream_loop', '9', '-i', piece];
-    renameSync(clip('whole.mp4', loop, tone(), '-t 60 -c:v copy -ac 2 -b:a 192k'), path);
+    const whole = clip('whole.mp4', loop, tone(), '-t 60 -c:v copy -ac 2 -b:a 192k');
+    // Another worker may have got there first, and is using its own.
+    spawnSync('ln', [whole, path]);
   }
   return path;
 }

@@ -11,7 +11,7 @@ import { fileUrl, outputPath, remove, scratchPath, thumbnailPath } from './folde
 import { addScrap } from './scraps';
 import type { Media } from './types';
 
-const workshop = (): Workshop => ({
+export const workshop = (): Workshop => ({
   engine,
   encoders: Platform.OS === 'ios' ? IOS_ENCODERS : ANDROID_ENCODERS,
   write: (path, text) => writeFile(path, text),

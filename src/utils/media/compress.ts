@@ -12,7 +12,9 @@ const MAX_AUDIO_BPS = 128_000;
 const MAX_COPIED_AUDIO_BPS = MAX_AUDIO_BPS * 1.03;
 /** AAC overshoots a lower target than this. */
 const MIN_AUDIO_BPS_PER_CHANNEL = 12_000;
+const MAX_AAC_BITS_PER_SAMPLE = 6;
 const MAX_SAMPLE_RATE = 48_000;
+const LOWER_AAC_RATES = [8000, 11_025, 12_000, 16_000, 22_050, 24_000, 32_000, 44_100];
 
 /** Keeps the shape and never enlarges. H.264 in 4:2:0 needs even sides. */
 export function fitSize(size: { width: number; height: number }, maxShortSide: number) {
@@ -23,19 +25,21 @@ export function fitSize(size: { width: number; height: number }, maxShortSide: n
 }
 
 function planAudio(track: AudioTrack): AudioPlan {
-  const channels = Math.min(2, track.channels);
-  const sampleRate = Math.min(MAX_SAMPLE_RATE, track.sampleRate);
+  const channels = track.layout === 'ambisonic' ? 1 : Math.min(2, track.channels);
+  const sampleRate = LOWER_AAC_RATES.find(rate => rate >= track.sampleRate) ?? MAX_SAMPLE_RATE;
   const copy =
     track.plainAac &&
     track.bitrateBps <= MAX_COPIED_AUDIO_BPS &&
     channels === track.channels &&
     sampleRate === track.sampleRate;
   const floor = copy ? 0 : MIN_AUDIO_BPS_PER_CHANNEL * channels;
+  const ceiling = Math.min(MAX_AUDIO_BPS, MAX_AAC_BITS_PER_SAMPLE * sampleRate * channels);
   return {
     index: track.index,
     copy,
-    bitrateBps: Math.round(Math.max(floor, Math.min(MAX_AUDIO_BPS, track.bitrateBps))),
+    bitrateBps: Math.round(Math.max(floor, Math.min(ceiling, track.bitrateBps))),
     channels,
+    mixDown: track.layout === 'speakers',
     sampleRate,
     startMs: track.startMs,
     endMs: endMs(track),

@@ -2,7 +2,7 @@ import type { Encoder } from './encoders';
 
 /**
  * Builds the arguments around the address that the engine made for the input: `file:` and a path,
- * or on Android a `saf:` address that is good for one use.
+ * or on Android an `ffkitsaf:` address that is good for one use.
  */
 export type Command = (inputUrl: string) => string[];
 

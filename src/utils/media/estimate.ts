@@ -1,4 +1,5 @@
 import { planDurationMs, type Plan, type VideoPlan } from './plan';
+import { AAC_FRAME_SAMPLES } from './source';
 
 const CONTAINER_FACTOR = 1.02;
 const STORAGE_FACTOR = 1.5;
@@ -18,7 +19,7 @@ const audioBytes = ({ audio }: Plan) => (audio ? bytes(audio.bitrateBps, audio.e
 const frameCount = (video: VideoPlan) => (video.frameRate * video.endMs) / 1000;
 
 function containerBytes({ video, audio }: Plan): number {
-  const audioFrames = audio ? (audio.sampleRate / 1024) * (audio.endMs / 1000) : 0;
+  const audioFrames = audio ? (audio.sampleRate / AAC_FRAME_SAMPLES) * (audio.endMs / 1000) : 0;
   return HEADER_BYTES + INDEX_BYTES_PER_FRAME * (frameCount(video) + audioFrames);
 }
 

@@ -2,6 +2,7 @@ import { largestAcceptedBytes } from './estimate';
 import { finite, type Fields } from './probe/fields';
 import { planDurationMs, type Plan } from './plan';
 import type { Report } from './probe/report';
+import { AAC_FRAME_SAMPLES } from './source';
 
 export type Verdict = 'good' | 'malformed' | 'short' | 'too-big';
 
@@ -27,7 +28,12 @@ export function judgeOutput(plan: Plan, output: Report): Verdict {
   const slackMs = Math.min(1000, Math.max(150, durationMs * 0.01)) + 2 * frameMs;
   const { firstKeyframe, times } = output.timeline(video);
   const startsOnKeyframe = firstKeyframe !== undefined && firstKeyframe === times[0];
-  const longestMs = Math.max(...output.streams.map(trackEndMs));
+  // Counted by sample, since squeezed timestamps can hide sound that is too long.
+  const soundMs = audio
+    ? (Number(audio.nb_frames) * AAC_FRAME_SAMPLES * 1000) / Number(audio.sample_rate)
+    : 0;
+  const primingMs = (2 * AAC_FRAME_SAMPLES * 1000) / (plan.audio?.sampleRate ?? Infinity);
+  const longestMs = Math.max(soundMs - primingMs, ...output.streams.map(trackEndMs));
   if (!startsOnKeyframe || firstKeyframe * 1000 > slackMs || longestMs > durationMs + slackMs) {
     return 'malformed';
   }

@@ -22,6 +22,8 @@ export interface AudioPlan {
   copy: boolean;
   bitrateBps: number;
   channels: number;
+  /** False takes the source's first channels as they are. */
+  mixDown: boolean;
   sampleRate: number;
   startMs: number;
   endMs: number;

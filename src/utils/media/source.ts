@@ -42,6 +42,8 @@ export interface VideoTrack extends Track {
 
 export interface AudioTrack extends Track {
   channels: number;
+  /** `speakers` can be mixed down. In `ambisonic`, the first channel is all of the sound. */
+  layout: 'speakers' | 'ambisonic' | 'unknown';
   sampleRate: number;
   /** AAC-LC in MP4 that runs from time zero with no gap, so that a copy stays in sync. */
   plainAac: boolean;
@@ -58,6 +60,7 @@ export interface SourceMedia {
   soundUnreadable: boolean;
 }
 
+export const AAC_FRAME_SAMPLES = 1024;
 export const MAX_SIDE = 8192;
 export const MAX_DURATION_MS = 24 * 3_600_000;
 

@@ -2,7 +2,8 @@ import type { Encoder } from '../encoders';
 import { escapeOnce } from './escape';
 import { OWN_ROTATION, pictureFilters, shrinkFactor } from './filters';
 import { inputArguments } from './input';
-import type { AudioPlan, Plan, VideoPlan } from '../plan';
+import type { Plan, VideoPlan } from '../plan';
+import { soundArguments } from './sound';
 
 export interface Attempt {
   encoder: Encoder;
@@ -37,20 +38,6 @@ function picture(video: VideoPlan, attempt: Attempt): string[] {
   ];
 }
 
-function sound(audio: AudioPlan): string[] {
-  const map = ['-map', `0:${audio.index}`];
-  if (audio.copy) {
-    return [...map, '-c:a', 'copy'];
-  }
-  return [
-    ...map,
-    // Fills gaps and a late start with silence, since many players count samples.
-    ...['-af', 'aresample=async=1:min_hard_comp=0.04:first_pts=0'],
-    ...['-ac', String(audio.channels), '-ar', String(audio.sampleRate)],
-    ...['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', String(audio.bitrateBps)],
-  ];
-}
-
 const metadata = ({ capturedAt }: Plan) => [
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
   ...(capturedAt ? ['-metadata', `creation_time=${capturedAt}`] : []),
@@ -76,7 +63,7 @@ export const encodeArguments = (plan: Plan, attempt: Attempt, inputUrl: string):
   ...decoding(plan.video, attempt.encoder),
   ...inputArguments(inputUrl),
   ...picture(plan.video, attempt),
-  ...(plan.audio ? sound(plan.audio) : []),
+  ...(plan.audio ? soundArguments(plan.audio) : []),
   ...metadata(plan),
   ...output(attempt),
 ];

@@ -1,6 +1,6 @@
 // Without these lists, a playlist named .mp4 makes FFmpeg read other files, or the network.
 const CONTAINERS = 'mov,matroska,avi,mpegts,mpeg,flv,asf,ogg,mxf,dv';
-const PROTOCOLS = 'file,saf,ffkitsaf';
+const PROTOCOLS = 'file,ffkitsaf';
 
 /** Opens the input, for both ffmpeg and ffprobe. */
 export const inputArguments = (url: string): string[] => [

@@ -20,14 +20,17 @@ const LUMA_RANGE = 876;
 const NEUTRAL = 512;
 const CHROMA_RANGE = 896;
 
+/** PQ's colours crowd around grey, so its chroma is spread out to make use of the whole grid. */
+const CHROMA_SPREAD: Record<Hdr['curve'], number> = { hlg: 1, pq: 2 };
+
 const GRID_STEP = CODES / (TABLE_SIDE - 1);
 const GRID = Array.from({ length: TABLE_SIDE }, (_, i) => i * GRID_STEP);
 
 const mapCodes = (hdr: Hdr, y: number, cb: number, cr: number) =>
   toSdr(hdr, [
     (y - BLACK) / LUMA_RANGE,
-    (cb - NEUTRAL) / CHROMA_RANGE,
-    (cr - NEUTRAL) / CHROMA_RANGE,
+    (cb - NEUTRAL) / CHROMA_RANGE / CHROMA_SPREAD[hdr.curve],
+    (cr - NEUTRAL) / CHROMA_RANGE / CHROMA_SPREAD[hdr.curve],
   ]);
 
 const greyCurve = (hdr: Hdr) => GRID.map(y => LUMA_RANGE * mapCodes(hdr, y, NEUTRAL, NEUTRAL)[0]);
@@ -65,10 +68,13 @@ export function toneMapFilters(hdr: Hdr, width: number, height: number, tablePat
     `scale=${width / divisor}:${height / divisor}:flags=${method}` +
     ':in_chroma_loc=center:out_chroma_loc=center';
   const asBt709 = 'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709';
+  const factor = CHROMA_SPREAD[hdr.curve];
+  const spread = `32768+(val-32768)*${factor}`;
   // lut3d takes only RGB, so the planes are relabelled, not converted. It has SIMD for 16 bits.
   const colour = [
     resize(2, 'area'),
     'format=yuv444p16',
+    ...(factor > 1 ? [`lutyuv=y=val:u=${spread}:v=${spread}`] : []),
     'mergeplanes=format=gbrp16:map0p=1:map1p=2:map2p=0',
     `lut3d=file=${escapeOnce(escapeOnce(tablePath))}`,
     'mergeplanes=format=yuv444p16:map0p=2:map1p=0:map2p=1',

@@ -35,8 +35,9 @@ export function steadyRate(facts: {
   if (stated && near(measured, stated) && near(mean, stated)) {
     return stated;
   }
+  const distance = (rate: number) => (rate === stated ? 0 : Math.abs(rate - measured));
   const [usual] = USUAL_RATES.filter(rate => near(measured, rate)).sort(
-    (a, b) => Math.abs(a - measured) - Math.abs(b - measured),
+    (a, b) => distance(a) - distance(b),
   );
   return usual ?? Math.max(SLOWEST_MEASURED, Math.ceil(measured));
 }

@@ -1,4 +1,4 @@
-import { finite, positive, type Fields } from './fields';
+import { positive, type Fields } from './fields';
 import type { Colour, Hdr, Orientation, Picture } from '../source';
 
 const CURVES: Partial<Record<string, Hdr['curve']>> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
@@ -43,7 +43,7 @@ export function readPicture(stream: Fields): Picture {
   // The container's own crop, as in Live Photos. FFmpeg applies it before our filters.
   const cropped = (side: string, ...edges: string[]) =>
     edges.reduce(
-      (left, edge) => left - (finite(stream[`crop_${edge}`]) ?? 0),
+      (left, edge) => left - (positive(stream[`crop_${edge}`]) ?? 0),
       Number(stream[side]),
     );
   const pixelAspect = positive(stream.sample_aspect_ratio) ?? 1;

@@ -6,6 +6,7 @@ import { steadyRate } from './frameRate';
 import { readPicture } from './readPicture';
 import type { Report } from './report';
 import {
+  AAC_FRAME_SAMPLES,
   endMs,
   MAX_DURATION_MS,
   MAX_SIDE,
@@ -15,8 +16,6 @@ import {
   type VideoTrack,
 } from '../source';
 import { chooseStreams } from './streams';
-
-const AAC_FRAME_SAMPLES = 1024;
 
 /** Only an MP4 that is not in fragments states each track's length, frames and bitrate. */
 const statesItsFacts = (report: Report, stream: Fields) =>
@@ -31,7 +30,7 @@ function readTrack(report: Report, stream: Fields): Track & { frames: number } {
     index: Number(stream.index),
     codec: stream.codec_name ?? '',
     startMs: Math.max(0, start - (finite(report.format.start_time) ?? 0)) * 1000,
-    durationMs: seconds * 1000,
+    durationMs: Math.max(0, seconds * 1000),
     bitrateBps: whole ? (timeline.bytes * 8) / Math.max(seconds, 0.001) : Number(stream.bit_rate),
     frames: whole ? timeline.packets : Number(stream.nb_frames),
   };
@@ -52,8 +51,16 @@ function readVideo(report: Report, stream: Fields): VideoTrack {
     picture,
     // Some cameras store each field of an interlaced frame as a packet of its own.
     frameRate: picture.interlaced && rate > 45 ? rate / 2 : rate,
-    leadInMs: Math.max(0, firstKeyframe - start) * 1000 || 0,
+    leadInMs: Math.min(track.durationMs, Math.max(0, firstKeyframe - start) * 1000) || 0,
   };
+}
+
+function readLayout({ channel_layout: name, channels }: Fields): AudioTrack['layout'] {
+  if (name?.startsWith('ambisonic')) {
+    return 'ambisonic';
+  }
+  // FFmpeg guesses the speakers of up to eight channels that have no names.
+  return (name ? /UNSD|UNK|USR/.test(name) : Number(channels) > 8) ? 'unknown' : 'speakers';
 }
 
 function readAudio(report: Report, stream: Fields): AudioTrack {
@@ -63,7 +70,8 @@ function readAudio(report: Report, stream: Fields): AudioTrack {
   const surplusMs = (frames * AAC_FRAME_SAMPLES * 1000) / sampleRate - endMs(track);
   return {
     ...track,
-    channels: Number(stream.channels),
+    channels: Math.ceil(Number(stream.channels)),
+    layout: readLayout(stream),
     sampleRate,
     plainAac:
       report.isMp4 &&
@@ -110,10 +118,10 @@ export function readSource(report: Report): SourceMedia | null {
 
   const video = readVideo(report, streams.video);
   const audio = streams.audio ? readAudio(report, streams.audio) : null;
-  const sizeBytes = positive(report.format.size);
+  const sizeBytes = Math.floor(positive(report.format.size) ?? 0);
   // HEIC and AVIF photos are MP4 files of one frame.
   const isPhoto = !audio && report.timeline(streams.video).times.every((t, _, all) => t === all[0]);
-  if (!sizeBytes || isPhoto || !(video.durationMs > 0)) {
+  if (!(sizeBytes >= 1) || isPhoto || !(video.durationMs >= 1)) {
     throw new Failure('UNREADABLE', report.log);
   }
   const durationMs = Math.max(endMs(video), audio ? endMs(audio) : 0);

@@ -10,7 +10,7 @@ const ENTRIES = [
   'format_tags=creation_time,com.apple.quicktime.creationdate,date',
   'stream=index,codec_type,codec_name,profile,time_base,start_time,duration,nb_frames,bit_rate,' +
     'width,height,sample_aspect_ratio,pix_fmt,field_order,r_frame_rate,avg_frame_rate,' +
-    'color_space,color_primaries,color_transfer,sample_fmt,sample_rate,channels',
+    'color_space,color_primaries,color_transfer,sample_fmt,sample_rate,channels,channel_layout',
   'stream_disposition=default,attached_pic,timed_thumbnails,still_image',
   'stream_tags=creation_time,enc_key_id',
   'stream_side_data',

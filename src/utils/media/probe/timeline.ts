@@ -1,4 +1,4 @@
-import { finite, type Fields } from './fields';
+import { finite, positive, type Fields } from './fields';
 
 const KEPT_TIMES = 2000;
 
@@ -49,9 +49,9 @@ export class Timeline {
       this.hidden += 1;
       return;
     }
-    this.bytes += finite(packet.size) ?? 0;
+    this.bytes += positive(packet.size) ?? 0;
     this.start = Math.min(this.start, time);
-    this.end = Math.max(this.end, time + (finite(packet.duration_time) || this.step));
+    this.end = Math.max(this.end, time + (positive(packet.duration_time) ?? this.step));
     if (this.times.length < KEPT_TIMES) {
       this.times.push(time);
     }

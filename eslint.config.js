@@ -1,0 +1,88 @@
+const reactNative = require('@react-native/eslint-config/flat');
+
+const NATIVE_OR_UI = ['react', 'react-*', '@react-*', '@dr.pogodin/*', '@sayem314/*'];
+const LAYERS = ['components', 'screens', 'navigators', 'store', 'device', 'desktop'];
+
+/** Lets `folder` import only the layers that are named, and none of the packages in `never`. */
+const imports = (folder, allowed, never = []) => ({
+  files: [`${folder}/**/*.{ts,tsx}`],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          ...LAYERS.filter(layer => !folder.endsWith(layer) && !allowed.includes(layer)).map(
+            layer => ({
+              regex: `^\\..*/${layer}/(?!(${allowed
+                .map(file => file.split('/')[1])
+                .filter(Boolean)
+                .join('|')})$)`,
+              message: 'See the layers in docs/architecture.md.',
+            }),
+          ),
+          { group: [...never, ...(folder === 'desktop' ? [] : ['node:*'])] },
+        ],
+      },
+    ],
+  },
+});
+
+const STORE_OR_NAVIGATION = ['react-redux', 'redux*', '@reduxjs/*', '@react-navigation/*'];
+
+module.exports = [
+  { ignores: ['android', 'ios', 'dist', 'vendor'] },
+  ...reactNative,
+  {
+    files: ['**/*.mjs', '**/*.mts'],
+    languageOptions: { parser: require('@typescript-eslint/parser') },
+  },
+  { rules: { 'react/react-in-jsx-scope': 'off', 'no-undef': 'error' } },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    rules: { 'no-undef': 'off' },
+  },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['test/**', 'bench/**'],
+    languageOptions: {
+      globals: Object.fromEntries(
+        'Buffer __dirname __filename jest test describe expect beforeAll beforeEach afterAll afterEach'
+          .split(' ')
+          .map(name => [name, 'readonly']),
+      ),
+    },
+  },
+
+  imports('src/utils/media', [], [...NATIVE_OR_UI, ...STORE_OR_NAVIGATION]),
+  imports('src/utils/device', [], STORE_OR_NAVIGATION),
+  imports('src/store', ['device/types'], ['react-native', '@react-navigation/*']),
+  imports('src/components', [], STORE_OR_NAVIGATION),
+  imports('src/screens', ['components', 'store', 'navigators/routes']),
+  imports('src/navigators', ['screens', 'components']),
+  imports('desktop', ['device/types'], NATIVE_OR_UI),
+  {
+    files: ['src/utils/media/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'setTimeout',
+        'setInterval',
+        'performance',
+        'process',
+        'crypto',
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now' },
+        { object: 'Math', property: 'random' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Take the time as an argument.',
+        },
+      ],
+    },
+  },
+];

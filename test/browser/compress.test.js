@@ -1,0 +1,174 @@
+import { statSync } from 'node:fs';
+import { formatBytes } from '../../src/utils/media/units';
+import { browserSession } from '../support/browserSession';
+import { clip, digest, H264, largeClip, picture, plainClip, probe, tone } from '../support/clips';
+import { cut, fileOf, withUnknownSound } from '../support/editFile';
+import { ffmpegsUsing, until } from '../support/wait';
+
+const session = browserSession();
+
+const estimate = app => app.label(/^Estimated size/).getAttribute('aria-label');
+const megabytes = text => Number(/([\d.]+) MB/.exec(text)[1]);
+
+test('acceptance 2: Max shows 480p, and an estimate of at least 10 MB, before starting', async () => {
+  const { app, host } = session;
+  await app.pick(largeClip());
+  await app.text(/^(99\.\d|10[01]) MB · 1:00 · 1920 × 1080$/).waitFor();
+  await app.tap('Maximum', 'radio');
+  expect(await estimate(app)).toContain('480p');
+  expect(megabytes(await estimate(app))).toBeGreaterThanOrEqual(10);
+  expect(host.jobs()).toEqual([]);
+});
+
+test('acceptance 3 and 12: Balanced reaches 100 %, and is recorded, with no request off loopback', async () => {
+  const { app, host } = session;
+  const before = digest(largeClip());
+  await app.page.evaluate(() => {
+    window.percents = [];
+    const note = records =>
+      window.percents.push(...records.map(({ target }) => target.ariaValueNow));
+    new window.MutationObserver(note).observe(document.body, {
+      subtree: true,
+      attributeFilter: ['aria-valuenow'],
+    });
+  });
+  await app.start(largeClip(), 'Balanced');
+  await app.label(/^Remaining: \d:\d\d/).waitFor();
+  await app.heading('Result');
+  expect((await app.page.evaluate(() => window.percents)).at(-1)).toBe('100');
+
+  const [job] = host.jobs();
+  const { size } = statSync(host.path('outputs', job.outputName));
+  expect(size).toBeLessThan(50_000_000);
+  await app.label(new RegExp(`^5\\d% smaller, from .* to ${formatBytes(size)}$`)).waitFor();
+  await app.text('MP4 · 720p · 1:00').waitFor();
+  expect(await app.play()).toEqual([1280, 720]);
+
+  const total = `Total saved: ${formatBytes(statSync(largeClip()).size - size)}`;
+  await app.tap('Open My Files');
+  await app.label(total).waitFor();
+  expect(await app.page.getByRole('listitem').innerText()).toMatch(
+    /Holiday_compress_.*Done · 5\d% smaller/s,
+  );
+  await app.tab('Home');
+  await app.label(total).waitFor();
+  expect([digest(largeClip()), host.list('.scratch')]).toEqual([before, []]);
+});
+
+test('the watch for requests off loopback sees one', async () => {
+  const { app } = session;
+  await app.page.route('http://other.invalid/**', route => route.abort());
+  await app.page.evaluate(() => fetch('http://other.invalid/').catch(() => {}));
+  await until(() => app.problems.length > 0);
+  expect(app.problems.splice(0).join()).toContain('other.invalid');
+});
+
+test('acceptance 4: Custom offers no resolution above the source, and the estimate is live', async () => {
+  const { app, host } = session;
+  await app.pick(plainClip('a.mp4', 2, '1280x720'));
+  await app.tap('Custom', 'radio');
+  const estimates = [await estimate(app)];
+  await app.tap(/^Resolution/);
+  const items = app.page.getByRole('menuitem');
+  await items.last().waitFor();
+  expect((await items.allInnerTexts()).map(text => /\w+/.exec(text)[0])).toEqual([
+    'Original',
+    '720p',
+    '480p',
+    '360p',
+  ]);
+  await app.tap('480p', 'menuitem');
+  estimates.push(await estimate(app));
+  const slider = app.page.getByRole('slider', { name: 'Quality' });
+  await slider.click({ position: { x: (await slider.boundingBox()).width - 2, y: 24 } });
+  expect(await slider.getAttribute('aria-valuetext')).toBe('100%');
+  estimates.push(await estimate(app));
+  await app.tap('Mute', 'switch');
+  estimates.push(await estimate(app));
+  expect(new Set(estimates).size).toBe(4);
+
+  await app.tap('Compress');
+  await app.heading('Result');
+  expect(probe(host.path('outputs', host.jobs()[0].outputName)).streams).toMatchObject([
+    { height: 480 },
+  ]);
+});
+
+test('acceptance 10: Cancel ends the job as cancelled, and no file remains', async () => {
+  const { app, host } = session;
+  await app.start(largeClip());
+  await app.underWay();
+  await app.tap('Cancel');
+  await app.heading('Compress');
+  expect(host.jobs()).toMatchObject([{ status: 'cancelled' }]);
+  expect([host.list('outputs'), host.list('.scratch'), ffmpegsUsing(host.data)]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
+
+test('Back during a job asks before it cancels', async () => {
+  const { app, host } = session;
+  await app.start(largeClip(), 'High Quality');
+  await app.heading('Compressing');
+  await app.tap('Back');
+  await app.tap('Keep going');
+  await app.underWay();
+  expect(host.jobs()).toMatchObject([{ status: 'running' }]);
+  await app.tap('Back');
+  await app.tap('Stop');
+  await app.heading('Compress');
+  expect(host.jobs()).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('a file that is refused is named on Home, and leaves nothing', async () => {
+  const { app, host } = session;
+  for (const [file, message] of [
+    [fileOf('<b>notes.mp4', 'text'), /Can't read this video\.\s*<b>notes\.mp4/],
+    [cut(largeClip(), 0.2), /This video is incomplete\./],
+  ]) {
+    await app.pick(file);
+    await app.page.getByRole('alert').filter({ hasText: message }).waitFor();
+  }
+  expect([host.jobs(), host.list('.scratch')]).toEqual([[], []]);
+});
+
+test('a fast HDR portrait with an awkward name says what changes, plays upright and downloads', async () => {
+  const { app, host } = session;
+  const stored = clip(
+    'a.mp4',
+    picture('640x360', 120),
+    '-t 1 -vf setparams=color_trc=arib-std-b67',
+    H264,
+  );
+  await app.pick(clip(`-é 100% #1 'q' 🎉.MOV`, '-display_rotation -90', ['-i', stored], '-c copy'));
+  await app.text('HDR video becomes standard colour').waitFor();
+  await app.text('becomes 60 frames a second').waitFor();
+  await app.tap('Compress');
+  await app.heading('Result');
+  expect(await app.play()).toEqual([360, 640]);
+
+  const [{ outputName }] = host.jobs();
+  expect(outputName).toMatch(/^-é 100% #1 'q' 🎉_compress_/);
+  for (const action of ['Share', 'Save to Gallery']) {
+    const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap(action)]);
+    expect(download.suggestedFilename()).toBe(outputName);
+    expect(digest(await download.path())).toBe(digest(host.path('outputs', outputName)));
+  }
+  expect(await app.button('Saved to Gallery').isDisabled()).toBe(true);
+  await app.tap('Done');
+  await app.heading('Video Compressor');
+});
+
+test('sound that cannot be read must be muted first', async () => {
+  const { app } = session;
+  await app.pick(
+    withUnknownSound(clip('a.mov', picture(), tone(), '-t 1', H264, '-c:a pcm_s16le')),
+  );
+  await app.text("Can't read this video's sound").waitFor();
+  expect(await app.button('Compress').isDisabled()).toBe(true);
+  await app.tap('Mute', 'switch');
+  await app.tap('Compress');
+  await app.heading('Result');
+});

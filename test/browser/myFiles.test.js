@@ -1,0 +1,109 @@
+import { writeFileSync } from 'node:fs';
+import { browserSession } from '../support/browserSession';
+import { plainClip } from '../support/clips';
+import { seedJobs } from '../support/seed';
+import { until } from '../support/wait';
+
+const session = browserSession();
+const rows = () => session.app.page.getByRole('listitem');
+
+async function openWith(count, changes) {
+  const { app, host } = session;
+  const jobs = seedJobs(host.data, count, changes);
+  await app.page.reload();
+  await app.tab('My Files');
+  await app.label(`Videos: ${count}`).waitFor();
+  return jobs;
+}
+
+test('acceptance 1: a fresh install has the empty message, and 0 B saved', async () => {
+  const { app } = session;
+  await app.tab('My Files');
+  await app.text('No files yet — pick a video to start.').waitFor();
+  expect(await app.label(/^Total saved/).getAttribute('aria-label')).toBe('Total saved: 0 B');
+  await app.pick(plainClip());
+  await app.heading('Compress');
+});
+
+test('rows come newest first, and a tap opens Result, which tells of a larger output', async () => {
+  const { app } = session;
+  await openWith(3, { sourceSizeBytes: 1000, outputSizeBytes: 1120 });
+  expect((await rows().allInnerTexts()).map(text => /Clip (\d)/.exec(text)[1])).toEqual([
+    '2',
+    '1',
+    '0',
+  ]);
+  await app.label('Total saved: 0 B').waitFor();
+  await rows().first().click();
+  await app.label(/^\+12% larger/).waitFor();
+  await app.tap('Back');
+  await app.heading('My Files');
+});
+
+test('a swipe, and the bin, offer to keep or delete the file', async () => {
+  const { app, host } = session;
+  const [older, newer] = await openWith(2);
+  const { y } = await rows().first().boundingBox();
+  await app.page.mouse.move(300, y + 40);
+  await app.page.mouse.down();
+  await app.page.mouse.move(150, y + 40, { steps: 10 });
+  await app.page.mouse.up();
+  await app.tap('Remove from list');
+  await app.tap(`Remove ${older.outputName}`);
+  await app.tap('Delete file too');
+  await app.text('No files yet').waitFor();
+  await until(() => host.jobs().length === 0);
+  expect(host.list('outputs')).toEqual([newer.outputName]);
+});
+
+test('Clear history asks, and keeps the files until their space is freed', async () => {
+  const { app, host } = session;
+  await openWith(2);
+  await app.tab('Settings');
+  await app.tap(/^Clear history/);
+  await app.tap('Cancel');
+  expect(host.jobs()).toHaveLength(2);
+  await app.tap(/^Clear history/);
+  await app.tap('Clear');
+  await app.tap(/^Delete unlisted files.*2 KB in 2 files/);
+  expect(host.list('outputs')).toHaveLength(2);
+  await app.tap('Delete');
+  await app.text('None: My Files lists every file').waitFor();
+  expect([host.jobs(), host.list('outputs')]).toEqual([[], []]);
+});
+
+test('settings last, and shape the next job', async () => {
+  const { app, host } = session;
+  await app.tab('Settings');
+  await app.text(/FFmpeg.*Lesser General Public License/).waitFor();
+  await app.tap('Maximum', 'radio');
+  await app.tap('Keep original file name prefix', 'switch');
+  await app.tap(/^Folder name/);
+  const field = app.page.getByRole('textbox', { name: 'Folder name' });
+  await field.fill('a/b');
+  expect(await app.button('Save').isDisabled()).toBe(true);
+  await field.fill(' To send ');
+  await Promise.all([app.page.waitForResponse(/store\/prefs/), app.tap('Save')]);
+
+  await app.page.reload();
+  await app.compress(plainClip('a.mp4', 1, '1280x720'));
+  expect(host.jobs()).toMatchObject([
+    { height: 480, outputName: expect.stringMatching(/^video_/) },
+  ]);
+  await app.tap('Done');
+  await app.tab('Settings');
+  await app.text('“To send”').waitFor();
+});
+
+test('2,000 jobs are all counted, and only a screenful is drawn', async () => {
+  await openWith(2000);
+  expect(await rows().count()).toBeLessThan(60);
+});
+
+test('a damaged entry is told of, and the other rows stay', async () => {
+  const { app, host } = session;
+  writeFileSync(host.path('store', 'job.damaged'), '{"vers');
+  await openWith(1);
+  await app.text("1 row can't be read").waitFor();
+  expect(await rows().count()).toBe(1);
+});

@@ -1,0 +1,171 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { JobOrder } from '../../desktop/host/schemas';
+import { encodeArguments } from '../../src/utils/media/command/arguments';
+import { planCompress } from '../../src/utils/media/compress';
+import { ANDROID_ENCODERS, DESKTOP_ENCODERS } from '../../src/utils/media/encoders';
+import { encoderBitrate, estimatedBytes } from '../../src/utils/media/estimate';
+import { Failure } from '../../src/utils/media/failure';
+import { PRESETS } from '../../src/utils/media/presets';
+import { readSource } from '../../src/utils/media/probe/readSource';
+import { Report } from '../../src/utils/media/probe/report';
+import { sourceOf } from '../support/sources';
+
+fc.configureGlobal({ seed: 20_270_105, numRuns: 1000 });
+
+const between = (min, max) => fc.integer({ min, max });
+
+const sources = fc
+  .record({
+    picture: fc.record({ width: between(2, 8192), height: between(2, 8192) }),
+    video: fc.record({ bitrateBps: between(1, 4e8), frameRate: between(1, 1000) }),
+    audio: fc.option(fc.record({ bitrateBps: between(1, 1e7), channels: between(1, 8) })),
+    durationMs: between(1, 86_400_000),
+    sizeBytes: between(1, 2e9),
+  })
+  .map(sourceOf);
+
+const settings = fc.record({
+  preset: fc.constantFrom(...PRESETS),
+  targetShortSide: fc.option(between(16, 8192)),
+  qualityPct: between(10, 100),
+  mute: fc.boolean(),
+});
+
+const forAnyPlan = check =>
+  fc.assert(
+    fc.property(sources, settings, (source, chosen) =>
+      check(planCompress(source, chosen), source, chosen),
+    ),
+  );
+
+test('sides are even, and never enlarged', () => {
+  forAnyPlan(({ video }) => {
+    expect([video.width % 2, video.height % 2]).toEqual([0, 0]);
+    expect(video.width).toBeLessThanOrEqual(video.from.width);
+    expect(video.height).toBeLessThanOrEqual(video.from.height);
+  });
+});
+
+test('the shape is kept: both sides are within rounding of one scale', () => {
+  forAnyPlan(({ video: { width, height, from } }) => {
+    const least = Math.max((width - 1) / from.width, (height - 1) / from.height);
+    const most = Math.min((width + 1) / from.width, (height + 1) / from.height);
+    expect(least).toBeLessThanOrEqual(most);
+  });
+});
+
+test("Max's bitrate is never above Balanced's, nor Balanced's above High's", () => {
+  forAnyPlan((_, source, chosen) => {
+    const [max, balanced, high] = ['max', 'balanced', 'high'].map(
+      preset => planCompress(source, { ...chosen, preset }).video.bitrateBps,
+    );
+    expect(max).toBeLessThanOrEqual(balanced);
+    expect(balanced).toBeLessThanOrEqual(high);
+  });
+});
+
+test('the estimate is never under a tenth of the source', () => {
+  forAnyPlan((plan, source) => {
+    expect(estimatedBytes(plan)).toBeGreaterThanOrEqual(source.sizeBytes / 10);
+  });
+});
+
+describe('whatever ffprobe prints', () => {
+  const odd = fc.constantFrom(
+    'N/A',
+    '',
+    '0',
+    '-1',
+    '0/0',
+    '1/0',
+    'nan',
+    'inf',
+    '-9e18',
+    '0.000001',
+  );
+  const field = usual => fc.oneof({ weight: 15, arbitrary: usual.map(String) }, odd);
+  const line = (section, fields) =>
+    fc
+      .record(fields)
+      .map(values => [section, ...Object.entries(values).map(pair => pair.join('='))].join('|'));
+  const time = field(fc.double({ min: -2, max: 5, noNaN: true }));
+  const track = (index, fields) =>
+    line('stream', {
+      index: fc.constant(index),
+      start_time: time,
+      duration: field(between(1, 5)),
+      nb_frames: field(between(1, 4)),
+      bit_rate: field(between(1, 1e8)),
+      ...fields,
+    });
+  const reports = fc.record({
+    depth: fc.constantFrom('ends', 'whole'),
+    lines: fc.tuple(
+      fc.array(
+        line('packet', {
+          stream_index: between(0, 1),
+          pts_time: time,
+          dts_time: time,
+          duration_time: time,
+          size: field(between(0, 1e6)),
+          flags: fc.constantFrom('K__', '___', '_D_'),
+        }),
+        { minLength: 8 },
+      ),
+      track(0, {
+        codec_type: fc.constant('video'),
+        pix_fmt: fc.constant('yuv420p'),
+        width: field(between(1, 5000)),
+        height: field(between(1, 5000)),
+        sample_aspect_ratio: field(fc.constantFrom('1:1', '8:9', '1:999')),
+        r_frame_rate: field(between(1, 90_000)),
+        'side_datum/frame_cropping:crop_left': field(between(0, 300)),
+      }),
+      track(1, {
+        codec_type: fc.constant('audio'),
+        sample_fmt: fc.constant('fltp'),
+        channels: field(between(1, 24)),
+        sample_rate: field(between(4000, 192_000)),
+      }),
+      line('format', {
+        format_name: fc.constantFrom('mov,mp4', 'matroska,webm', 'mpegts', 'avi'),
+        start_time: time,
+        duration: time,
+        size: field(between(1, 2e9)),
+      }),
+    ),
+  });
+
+  test('it is refused, or gives a plan with nothing NaN or negative that the host accepts', () => {
+    let planned = 0;
+    const property = fc.property(reports, settings, ({ depth, lines }, chosen) => {
+      const report = new Report(depth);
+      lines.flat().forEach(text => report.addLine(text));
+      let plan;
+      try {
+        const source = readSource(report);
+        plan = source && planCompress(source, chosen);
+      } catch (error) {
+        expect(error).toBeInstanceOf(Failure);
+      }
+      if (plan) {
+        planned += 1;
+        expect(v.parse(JobOrder, { plan, outputName: 'a.mp4' }).plan).toEqual(plan);
+        expect(estimatedBytes(plan)).toBeGreaterThan(0);
+        for (const encoder of [...DESKTOP_ENCODERS, ...ANDROID_ENCODERS]) {
+          const attempt = {
+            encoder,
+            bitrateBps: encoderBitrate(plan),
+            outputPath: 'a',
+            tablePath: 'b',
+          };
+          const words = encodeArguments(plan, attempt, 'in').join(' ');
+          expect(words).not.toMatch(/NaN|Infinity|undefined|(?<!_metadata|_chapters) -\d/);
+        }
+      }
+    });
+    fc.assert(property, { numRuns: 5000 });
+    expect(planned).toBeGreaterThan(500);
+  });
+});
