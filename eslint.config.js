@@ -46,7 +46,7 @@ module.exports = [
     files: ['test/**', 'bench/**'],
     languageOptions: {
       globals: Object.fromEntries(
-        'Buffer __dirname __filename jest test describe expect beforeAll beforeEach afterAll afterEach'
+        'Buffer performance __dirname __filename jest test describe expect beforeAll beforeEach afterAll afterEach'
           .split(' ')
           .map(name => [name, 'readonly']),
       ),

@@ -18,7 +18,7 @@ const plan: v.GenericSchema<Plan> = v.object({
       width: side,
       height: side,
       orientation: v.object({ transposed: v.boolean(), flipX: v.boolean(), flipY: v.boolean() }),
-      interlaced: v.boolean(),
+      scan: v.picklist(['progressive', 'interlaced', 'per-frame']),
       colour: v.picklist(['tagged', 'untagged-hd', 'untagged-sd', 'rgb']),
       hdr: v.nullable(
         v.object({

@@ -10,35 +10,33 @@ import { Tally } from '../components/Tally';
 import { Words } from '../components/Words';
 import type { StackProps } from '../navigators/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { cancelRequested, jobRequested, type Running } from '../store/liveJob';
+import { cancelRequested, jobRequested } from '../store/liveJob';
 import { failureMessage } from '../utils/media/failure';
 import { formatDuration } from '../utils/media/units';
 
-function Times({ job }: { job: Running }) {
-  const [now, setNow] = useState(Date.now);
+const TICK_MS = 500;
+/** Cancel lies where Compress and Retry did, and must not catch the second half of a double tap. */
+const CANCEL_AFTER_MS = 400;
+
+function useElapsedMs(startedAt: number | undefined): number {
+  const [now, setNow] = useState(0);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 500);
+    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
     return () => clearInterval(timer);
-  }, []);
-  const remaining = job.remainingMs === null ? '–' : formatDuration(job.remainingMs);
-  return (
-    <Tally
-      items={[
-        { caption: 'Elapsed', figure: formatDuration(Math.max(0, now - job.startedAt)) },
-        { caption: 'Remaining', figure: remaining },
-      ]}
-    />
-  );
+  }, [startedAt]);
+  return Math.max(0, now - (startedAt ?? now));
 }
 
 export function ProcessingScreen({ navigation, route }: StackProps<'Processing'>) {
   const dispatch = useAppDispatch();
   const job = useAppSelector(state => state.liveJob);
   const draft = useAppSelector(state => (state.draft.status === 'ready' ? state.draft : null));
+  const running = job.status === 'running' ? job : null;
+  const elapsedMs = useElapsedMs(running?.startedAt);
   const [asking, setAsking] = useState(false);
   const cancel = () => dispatch(cancelRequested());
 
-  usePreventRemove(job.status === 'running', () => setAsking(true));
+  usePreventRemove(running !== null, () => setAsking(true));
 
   useEffect(() => {
     if (job.status === 'cancelled') {
@@ -71,7 +69,7 @@ export function ProcessingScreen({ navigation, route }: StackProps<'Processing'>
     );
   }
 
-  const running = job.status === 'running' ? job : null;
+  const remainingMs = running?.remainingMs ?? null;
   return (
     <Screen
       title="Compressing"
@@ -79,6 +77,7 @@ export function ProcessingScreen({ navigation, route }: StackProps<'Processing'>
       footer={
         <ActionButton
           label={running?.cancelling ? 'Cancelling…' : 'Cancel'}
+          disabled={elapsedMs < CANCEL_AFTER_MS}
           busy={running?.cancelling}
           onPress={cancel}
         />
@@ -92,7 +91,15 @@ export function ProcessingScreen({ navigation, route }: StackProps<'Processing'>
         fraction={running?.fraction ?? Number(job.status === 'done')}
         posterUrl={draft?.posterUrl ?? null}
       />
-      {running && <Times job={running} />}
+      <Tally
+        items={[
+          { caption: 'Elapsed', figure: formatDuration(elapsedMs) },
+          {
+            caption: 'Remaining',
+            figure: remainingMs === null ? '–' : formatDuration(remainingMs),
+          },
+        ]}
+      />
       {asking && running && (
         <Prompt
           title="Stop compressing?"

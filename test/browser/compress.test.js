@@ -108,6 +108,14 @@ test('acceptance 10: Cancel ends the job as cancelled, and no file remains', asy
   ]);
 });
 
+test('a double tap on Compress starts one job, and does not land on Cancel', async () => {
+  const { app, host } = session;
+  await app.pick(plainClip('a.mp4', 4, '1280x720'));
+  await app.button('Compress').dblclick({ delay: 40 });
+  await app.heading('Result');
+  expect(host.jobs()).toMatchObject([{ status: 'done' }]);
+});
+
 test('Back during a job asks before it cancels', async () => {
   const { app, host } = session;
   await app.start(largeClip(), 'High Quality');

@@ -3,7 +3,11 @@ import { compress } from '../support/compress';
 import { joined, withVideoBox } from '../support/editFile';
 
 const look = file =>
-  pixels(file, 'scale=16:16:flags=area+full_chroma_int+accurate_rnd,format=rgb24', '-frames:v 1');
+  pixels(
+    file,
+    'setparams=color_trc=bt709,scale=16:16:flags=area+full_chroma_int+accurate_rnd,format=rgb24',
+    '-frames:v 1',
+  );
 const sizeOf = ({ video }) => [video.width, video.height];
 
 function expectPlain({ video }) {
@@ -47,6 +51,13 @@ test.each([
   expectPlain(output);
 });
 
+test("a turn that only the frames ask for is ignored, as phones' players do", async () => {
+  const hint = '-bsf:v h264_metadata=display_orientation=insert:rotate=90';
+  const output = await compress(clip('a.mp4', picture(), '-t 0.3', H264, hint));
+  expect(sizeOf(output)).toEqual([640, 360]);
+  expectPlain(output);
+});
+
 test('odd sides are rounded down', async () => {
   const source = clip(
     'odd.webm',
@@ -79,6 +90,11 @@ test.each([
     'a.mp4',
     `${H264} -bsf:v h264_metadata=colour_primaries=3:transfer_characteristics=3:matrix_coefficients=6`,
   ],
+  [
+    'a log curve',
+    'a.mp4',
+    `${H264} -bsf:v h264_metadata=transfer_characteristics=9:matrix_coefficients=6`,
+  ],
   ['Windows Media', 'a.wmv', '-c:v wmv2 -q:v 3'],
   ['Flash', 'a.flv', '-c:v flv -q:v 3'],
   ['MPEG-1', 'a.mpg', '-c:v mpeg1video -q:v 3'],
@@ -103,6 +119,7 @@ describe('interlaced video is deinterlaced', () => {
 
   test.each([
     ['a.mp4', 'tff', '-c:v libx264'],
+    ['a.avi', 'tff', '-c:v mpeg4 -q:v 2'],
     ['a.ts', 'bff', '-c:v mpeg2video -q:v 2'],
   ])('%s, %s', async (name, order, codec) => {
     const bars = "geq=lum='if(lt(mod(X+N*16,128),64),235,16)':cb=128:cr=128";

@@ -65,10 +65,11 @@ describe('a file that is cut short is called incomplete before anything starts',
 });
 
 test.each([
-  ['ends in zeros, as a download that stopped does', 0.7, 1],
-  ['has a hole in the middle', 0.3, 0.6],
-])('a file that %s is never called done', async (_, from, to) => {
-  const source = zeroed(footage('a.mp4', '-movflags faststart'), from, to);
+  ['ends in zeros, as a download that stopped does', 'a.mp4', 0.7, 1],
+  ['has a hole in the middle', 'a.mp4', 0.3, 0.6],
+  ['has a hole that its reader skips', 'a.mkv', 0.3, 0.6],
+])('a file that %s is never called done', async (_, name, from, to) => {
+  const source = zeroed(footage(name, '-movflags faststart'), from, to);
   await expect(compress(source)).rejects.toThrow('This video is incomplete.');
 });
 

@@ -16,7 +16,7 @@ export function sourceOf({ picture, video, audio, ...rest } = {}) {
         width: 1920,
         height: 1080,
         orientation: { transposed: false, flipX: false, flipY: false },
-        interlaced: false,
+        scan: 'progressive',
         colour: 'tagged',
         hdr: null,
         ...picture,

@@ -77,7 +77,7 @@ const outputPicture = ({ video }: Plan): Picture => ({
   width: video.width,
   height: video.height,
   orientation: { transposed: false, flipX: false, flipY: false },
-  interlaced: false,
+  scan: 'progressive',
   colour: 'tagged',
   hdr: null,
 });

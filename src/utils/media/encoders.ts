@@ -26,8 +26,9 @@ const x264: Encoder = {
     // x264 can overshoot by its buffer and no more, so the buffer is a small share of the length.
     const bufferSeconds = Math.min(4, Math.max(0.35, (durationMs / 1000) * 0.07));
     return [
-      // The look-ahead that superfast leaves out is worth more than its small cost.
-      ...['-preset', 'superfast', '-x264-params', 'mbtree=1:rc-lookahead=10:weightp=0'],
+      // With a short look-ahead and one fixed B-frame, superfast comes close to veryfast's picture.
+      ...['-preset', 'superfast', '-mbtree', '1', '-rc-lookahead', '10'],
+      ...['-bf', '1', '-b_strategy', '0', '-weightp', '0'],
       ...['-maxrate', String(bitrateBps)],
       ...['-bufsize', String(Math.ceil(bitrateBps * bufferSeconds))],
     ];

@@ -18,14 +18,14 @@ export interface Picture {
   width: number;
   height: number;
   orientation: Orientation;
-  interlaced: boolean;
+  /** `per-frame`: the header cannot tell, and each frame says whether it is interlaced. */
+  scan: 'progressive' | 'interlaced' | 'per-frame';
   colour: Colour;
   hdr: Hdr | null;
 }
 
 export interface Track {
   index: number;
-  codec: string;
   /** From the start of the file's timeline. */
   startMs: number;
   durationMs: number;

@@ -1,7 +1,7 @@
 import { fitSize } from './compress';
 import type { Workshop } from './engine';
 import { Failure } from './failure';
-import { OWN_ROTATION, pictureFilters, withToneTable } from './command/filters';
+import { ownRotation, pictureFilters, withToneTable } from './command/filters';
 import { inputArguments } from './command/input';
 import type { Picture, SourceMedia } from './source';
 import { supervise } from './supervise';
@@ -28,7 +28,7 @@ export async function writeFrame(workshop: Workshop, still: Still): Promise<void
     'scale=out_range=pc:out_color_matrix=bt601',
   ];
   const command = (url: string) => [
-    ...['-nostdin', '-y', ...OWN_ROTATION],
+    ...['-nostdin', '-y', ...ownRotation(picture)],
     ...(still.atMs > 0 ? ['-ss', String(still.atMs / 1000)] : []),
     ...inputArguments(url),
     ...['-map', `0:${still.index}`, '-vf', filters.join(','), '-frames:v', '1'],

@@ -1,8 +1,9 @@
 import type { Encoder } from '../encoders';
 import { escapeOnce } from './escape';
-import { OWN_ROTATION, pictureFilters, shrinkFactor } from './filters';
+import { ownRotation, pictureFilters, shrinkFactor } from './filters';
 import { inputArguments } from './input';
 import type { Plan, VideoPlan } from '../plan';
+import { shortSide } from '../source';
 import { soundArguments } from './sound';
 
 export interface Attempt {
@@ -19,8 +20,12 @@ const MIN_BITRATE_BPS = 2000;
 const decoding = (video: VideoPlan, encoder: Encoder) => [
   ...(encoder.decoding ?? []),
   ...(shrinkFactor(video) >= 1.4 ? ['-skip_loop_filter:v', 'noref'] : []),
-  ...OWN_ROTATION,
+  ...ownRotation(video.from),
 ];
+
+/** Handing a small picture out to many threads costs more than it saves. */
+const filterThreads = (video: VideoPlan) =>
+  shortSide(video) <= 720 ? ['-filter_threads', '2'] : [];
 
 function picture(video: VideoPlan, attempt: Attempt): string[] {
   const { encoder } = attempt;
@@ -60,6 +65,7 @@ const output = ({ encoder, outputPath }: Attempt) =>
 export const encodeArguments = (plan: Plan, attempt: Attempt, inputUrl: string): string[] => [
   ...['-nostdin', '-y'],
   ...damageLimit(plan.video),
+  ...filterThreads(plan.video),
   ...decoding(plan.video, attempt.encoder),
   ...inputArguments(inputUrl),
   ...picture(plan.video, attempt),

@@ -8,8 +8,20 @@ export interface PictureChange {
   height: number;
 }
 
-/** Stops FFmpeg turning the full-size picture itself, and marking the output as turned. */
-export const OWN_ROTATION = ['-noautorotate', '-display_rotation', '0'];
+/**
+ * Stops FFmpeg turning the full-size picture itself, and marking the output as turned. The mark is
+ * reset only where there is one: FFmpeg 9 fails if the frames carry another.
+ */
+export const ownRotation = ({ orientation }: Picture): string[] => [
+  '-noautorotate',
+  ...(turn(orientation).length > 0 ? ['-display_rotation', '0'] : []),
+];
+
+const DEINTERLACERS: Record<Picture['scan'], string[]> = {
+  progressive: [],
+  interlaced: ['bwdif=mode=send_frame'],
+  'per-frame': ['bwdif=mode=send_frame:deint=interlaced'],
+};
 
 const tags = (name: string) =>
   `setparams=colorspace=${name}:color_primaries=${name}:color_trc=${name}`;
@@ -38,13 +50,14 @@ export function pictureFilters(
   pixelFormat: string,
   tablePath: string,
 ): string[] {
-  const { orientation, interlaced, colour, hdr } = change.from;
+  const { orientation, scan, colour, hdr } = change.from;
   const [width, height] = orientation.transposed
     ? [change.height, change.width]
     : [change.width, change.height];
   // From half size down, plain averaging is as sharp as bicubic, and cheaper.
   const method = shrinkFactor(change) >= 2 ? 'area' : 'bicubic';
   const scale = `scale=${width}:${height}:flags=${method}:out_range=tv`;
+  const format = `format=${pixelFormat}`;
   const resize = hdr
     ? [
         ...(colour.startsWith('untagged') ? ['setparams=colorspace=bt2020nc'] : []),
@@ -53,10 +66,10 @@ export function pictureFilters(
       ]
     : [...ASSUMED_TAGS[colour], colour === 'rgb' ? `${scale}:out_color_matrix=bt709` : scale];
   return [
-    ...(interlaced ? ['bwdif=mode=send_frame'] : []),
+    ...DEINTERLACERS[scan],
     ...resize,
-    `format=${pixelFormat}`,
-    ...turn(orientation),
+    // The scaler gives an SDR picture its format on the way. An HDR one is cheaper to turn first.
+    ...(hdr ? [...turn(orientation), format] : [format, ...turn(orientation)]),
     'setsar=1',
     // Captions, HDR hints and rotation that ride on the frames.
     'sidedata=mode=delete',

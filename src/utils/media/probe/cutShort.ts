@@ -5,6 +5,7 @@ import type { Report } from './report';
 const SLACK = 0.1;
 /** Where the header only states a duration, writers round it freely. */
 const LOOSE_SLACK = 1;
+const HOLE = 0.5;
 
 /** A recording that was cut off has no index. The low score marks a file that is no MP4 at all. */
 export const lacksItsIndex = (log: string): boolean =>
@@ -20,6 +21,13 @@ export function isCutShort(report: Report, video: Fields, audio: Fields | undefi
   }
   const chosen = audio ? [video, audio] : [video];
   if (chosen.some(stream => report.timeline(stream).endsTorn)) {
+    return true;
+  }
+  // Matroska's reader skips a damaged stretch, which then looks like a pause.
+  if (
+    /EBML number|exceeds containing/.test(report.log) &&
+    report.timeline(video).longestGap > HOLE
+  ) {
     return true;
   }
   const lacksFrames = (stream: Fields, statedEnd: number) => {

@@ -31,12 +31,21 @@ function readColour(stream: Fields, width: number, height: number): Colour {
     return 'rgb';
   }
   const tags = [stream.color_space, stream.color_primaries, stream.color_transfer];
-  if (stream.color_space && stream.color_space !== 'gbr' && !tags.includes('reserved')) {
+  // FFmpeg's scaler refuses these.
+  if (stream.color_space && !tags.some(tag => /^(gbr|reserved|log\d+)$/.test(tag ?? ''))) {
     return 'tagged';
   }
   return Math.max(width, height) >= 1280 || Math.min(width, height) > 576
     ? 'untagged-hd'
     : 'untagged-sd';
+}
+
+function readScan({ field_order: order, codec_name: codec = '' }: Fields): Picture['scan'] {
+  if (order && order !== 'progressive') {
+    return 'interlaced';
+  }
+  // DV and DivX state no order, and television switches between programmes.
+  return ['dvvideo', 'mpeg4', 'mpeg2video', 'vc1'].includes(codec) ? 'per-frame' : 'progressive';
 }
 
 export function readPicture(stream: Fields): Picture {
@@ -54,7 +63,7 @@ export function readPicture(stream: Fields): Picture {
     width: orientation.transposed ? height : width,
     height: orientation.transposed ? width : height,
     orientation,
-    interlaced: /^[tb]{2}$/.test(stream.field_order ?? ''),
+    scan: readScan(stream),
     colour: readColour(stream, width, height),
     hdr: readHdr(stream),
   };

@@ -28,7 +28,6 @@ function readTrack(report: Report, stream: Fields): Track & { frames: number } {
   const seconds = whole ? timeline.end - timeline.start : Number(stream.duration);
   return {
     index: Number(stream.index),
-    codec: stream.codec_name ?? '',
     startMs: Math.max(0, start - (finite(report.format.start_time) ?? 0)) * 1000,
     durationMs: Math.max(0, seconds * 1000),
     bitrateBps: whole ? (timeline.bytes * 8) / Math.max(seconds, 0.001) : Number(stream.bit_rate),
@@ -50,7 +49,7 @@ function readVideo(report: Report, stream: Fields): VideoTrack {
     ...track,
     picture,
     // Some cameras store each field of an interlaced frame as a packet of its own.
-    frameRate: picture.interlaced && rate > 45 ? rate / 2 : rate,
+    frameRate: picture.scan === 'interlaced' && rate > 45 ? rate / 2 : rate,
     leadInMs: Math.min(track.durationMs, Math.max(0, firstKeyframe - start) * 1000) || 0,
   };
 }
@@ -75,7 +74,7 @@ function readAudio(report: Report, stream: Fields): AudioTrack {
     sampleRate,
     plainAac:
       report.isMp4 &&
-      track.codec === 'aac' &&
+      stream.codec_name === 'aac' &&
       stream.profile === 'LC' &&
       track.startMs < 10 &&
       surplusMs > -10 &&

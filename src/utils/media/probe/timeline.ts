@@ -11,6 +11,7 @@ export class Timeline {
   start = Infinity;
   end = -Infinity;
   firstKeyframe: number | undefined;
+  longestGap = 0;
   /** The last packet read is only partly in the file. */
   endsTorn = false;
   /** The first packets' times, in decoding order. */
@@ -38,6 +39,7 @@ export class Timeline {
       this.jumped += expected - clock;
     } else if (interval > 0) {
       this.step = interval;
+      this.longestGap = Math.max(this.longestGap, interval);
     }
     this.clock = clock;
 
