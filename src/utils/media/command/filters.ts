@@ -61,7 +61,7 @@ export function pictureFilters(
   const resize = hdr
     ? [
         ...(colour.startsWith('untagged') ? ['setparams=colorspace=bt2020nc'] : []),
-        `${scale}:out_color_matrix=bt2020nc,format=yuv420p10`,
+        `${scale}:out_color_matrix=bt2020,format=yuv420p10`,
         toneMapFilters(hdr, width, height, tablePath),
       ]
     : [...ASSUMED_TAGS[colour], colour === 'rgb' ? `${scale}:out_color_matrix=bt709` : scale];

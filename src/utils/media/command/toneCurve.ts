@@ -56,8 +56,22 @@ const TO_NITS: Record<Hdr['curve'], (signal: Triple) => Triple> = {
 };
 
 /** Meets the straight part at the same slope, and nears 1 without clipping any highlight. */
-const shoulder = (light: number) =>
-  light < KNEE ? Math.max(0, light) : 1 - (1 - KNEE) ** 2 / (light + 1 - 2 * KNEE);
+const shoulder = (light: number) => 1 - (1 - KNEE) ** 2 / (light + 1 - 2 * KNEE);
+
+/**
+ * Dims the three channels alike, since a curve on each would turn a blue sky cyan. The brightest
+ * lights also pale a little, or they would not look bright.
+ */
+function intoRange(light: Triple): Triple {
+  const brightest = Math.max(...light);
+  if (brightest <= KNEE) {
+    return light;
+  }
+  const top = shoulder(brightest);
+  const dimming = top / brightest;
+  const paling = (1 - dimming) ** 2 / 2;
+  return each(light, v => v * dimming * (1 - paling) + top * paling);
+}
 
 /** One HDR colour in BT.2020's Y'CbCr, as BT.709's. Y runs from 0 to 1, Cb and Cr from -0.5. */
 export function toSdr(hdr: Hdr, [y, cb, cr]: Triple): Triple {
@@ -65,10 +79,8 @@ export function toSdr(hdr: Hdr, [y, cb, cr]: Triple): Triple {
     Math.min(1, Math.max(0, v)),
   );
   const nits = TO_NITS[hdr.curve](signal);
-  const rgb = each(
-    TO_BT709[hdr.gamut],
-    row => shoulder(dot(row, nits) / WHITE_NITS) ** (1 / SDR_GAMMA),
-  );
+  const light = each(TO_BT709[hdr.gamut], row => Math.max(0, dot(row, nits) / WHITE_NITS));
+  const rgb = each(intoRange(light), v => v ** (1 / SDR_GAMMA));
   const luma = dot(BT709_LUMA, rgb);
   return [luma, (rgb[2] - luma) / 1.8556, (rgb[0] - luma) / 1.5748];
 }
