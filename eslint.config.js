@@ -59,7 +59,8 @@ module.exports = [
   imports('src/components', [], STORE_OR_NAVIGATION),
   imports('src/screens', ['components', 'store', 'navigators/routes']),
   imports('src/navigators', ['screens', 'components']),
-  imports('desktop', ['device/types'], NATIVE_OR_UI),
+  // desktop/web is the page that starts the app, and no part of the host.
+  { ...imports('desktop', ['device/types'], NATIVE_OR_UI), ignores: ['desktop/web/**'] },
   {
     files: ['src/utils/media/**'],
     rules: {
