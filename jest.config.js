@@ -7,6 +7,8 @@ const shared = {
 
 module.exports = {
   globalSetup: '<rootDir>/test/support/setup.js',
+  // A test that fails in the middle of a job leaves that job's timers running.
+  forceExit: true,
   testTimeout: 240_000,
   projects: [
     {

@@ -24,6 +24,7 @@ const answerWithFailure: ErrorRequestHandler = (error: { status?: number }, _, r
 
 /** Serves the app on loopback until `stop` aborts. */
 export async function serve(ffmpegFolder: string, stop: AbortSignal): Promise<void> {
+  const stopped = once(stop, 'abort');
   const workshop = createWorkshop(ffmpegFolder, tether);
   const port = Number(process.env.VIDEO_COMPRESSOR_PORT || DEFAULT_PORT);
   const server = express()
@@ -46,7 +47,7 @@ export async function serve(ffmpegFolder: string, stop: AbortSignal): Promise<vo
     await makeFolders();
     console.log(`Open http://127.0.0.1:${(server.address() as AddressInfo).port}/ in a browser.`);
     console.log(`Files are kept in ${folders.root}. Ctrl-C stops.`);
-    await once(stop, 'abort');
+    await stopped;
   } finally {
     server.close().closeAllConnections();
   }

@@ -1,10 +1,12 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Tally } from '../components/Tally';
 import { ToolTile } from '../components/ToolTile';
 import type { TabProps } from '../navigators/routes';
-import { selectTotalSaved } from '../store/history';
+import { selectJobs, selectTotalSaved } from '../store/history';
 import { useAppSelector } from '../store/hooks';
 import { failureMessage } from '../utils/media/failure';
 import { TOOLS } from '../utils/media/tools';
@@ -18,6 +20,16 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const draft = useAppSelector(state => state.draft);
   const savedBytes = useAppSelector(selectTotalSaved);
   const { pick, otherOrigins } = usePicking(navigation);
+
+  // Android may rebuild the screens while a job goes on in the background.
+  const running = useAppSelector(state => selectJobs(state).find(job => job.status === 'running'));
+  useFocusEffect(
+    useCallback(() => {
+      if (running) {
+        navigation.navigate('Processing', { request: running.request });
+      }
+    }, [navigation, running]),
+  );
 
   return (
     <Screen title="Video Compressor" aboveTabs>

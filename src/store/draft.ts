@@ -70,8 +70,8 @@ export const pickVideo =
 export const closeDraft =
   (uri: string | undefined): Thunk =>
   async (dispatch, getState, { device }) => {
-    const { draft } = getState();
-    if (draft.status === 'ready' && draft.video.uri === uri) {
+    const { draft, liveJob } = getState();
+    if (draft.status === 'ready' && draft.video.uri === uri && liveJob.status !== 'running') {
       dispatch(draftChanged({ status: 'none' }));
       // A copy that cannot be removed now goes at the next launch.
       await Promise.allSettled([device.picker.release(draft.video)]);

@@ -47,5 +47,17 @@ export const deleteWithFile =
     }
   };
 
-export const freeUnlisted = (): Thunk<boolean> => (dispatch, getState) =>
-  dispatch(deleteFiles(selectUnlisted(getState())?.names ?? []));
+/** Spares a file that storage still names: in a damaged entry, say, or one from another tab. */
+export const freeUnlisted =
+  (): Thunk =>
+  async (dispatch, getState, { device }) => {
+    const names = selectUnlisted(getState())?.names ?? [];
+    const entries = await device.storage.readAll().catch(() => null);
+    const stored = Object.values(entries ?? {}).join();
+    const free = entries ? names.filter(name => !stored.includes(JSON.stringify(name))) : [];
+    if ((await dispatch(deleteFiles(free))) && free.length < names.length) {
+      dispatch(
+        messageShown("Some files were kept: they may belong to rows that can't be shown now."),
+      );
+    }
+  };

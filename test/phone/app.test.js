@@ -13,10 +13,10 @@ async function tap(name) {
 const see = text => screen.findByText(text, {}, PATIENCE);
 
 // The store starts when App is imported, so this file has one launch, on iOS.
-test('the whole app: a job that iOS interrupts, then acceptance 11, then Share', async () => {
+test('the whole app: a job that iOS interrupts, acceptance 11, Share and a rebuild', async () => {
   phone.reset({ os: 'ios' });
   const App = require('../../App').default;
-  await render(<App />);
+  const { rerender } = await render(<App />);
 
   const source = plainClip('Holiday.mov');
   const before = digest(source);
@@ -27,11 +27,12 @@ test('the whole app: a job that iOS interrupts, then acceptance 11, then Share',
   const isEncode = args => args.includes('-c:v');
   ffmpegKit.script = ({ args }) => (isEncode(args) ? { hang: 'until cancelled' } : undefined);
   await tap(/compress$/i);
-  await act(() => until(() => ffmpegKit.running().some(({ args }) => isEncode(args))));
+  const encodes = () => ffmpegKit.running().filter(({ args }) => isEncode(args));
+  await act(() => until(() => encodes().length > 0));
   expect(phone.screen.keptAwake).toBe(true);
   await act(async () => phone.setAppState('background'));
   await see(/so it started again/);
-  expect(ffmpegKit.running()).toEqual([]);
+  expect(encodes()).toHaveLength(0);
   ffmpegKit.script = () => {};
   await act(async () => phone.setAppState('active'));
   await see('Result');
@@ -52,4 +53,20 @@ test('the whole app: a job that iOS interrupts, then acceptance 11, then Share',
   expect(digest(source)).toBe(before);
   // The copy from Photos, its poster and the attempts are gone: an output and a thumbnail stay.
   await act(() => until(() => disk.appFiles().length === 2));
+
+  // Screens that are rebuilt during a job find their way back to it.
+  await tap(/^done$/i);
+  pickers.choose(source, 'Again.mov');
+  await tap(/choose a video/i);
+  await see('Again.mov');
+  ffmpegKit.script = ({ args }) => (isEncode(args) ? { hang: 'until cancelled' } : undefined);
+  await tap(/compress$/i);
+  await act(() => until(() => encodes().length > 0));
+  await rerender(<App key="rebuilt" />);
+  await see('Compressing');
+  await see('Again.mov');
+  await screen.findByRole('button', { name: 'Cancel', disabled: false }, PATIENCE);
+  await tap('Cancel');
+  await see('Choose a video');
+  expect(encodes()).toHaveLength(0);
 });

@@ -26,6 +26,16 @@ test('a row removed from the list leaves its file, which Settings can then free'
   expect(app.disk.outputs).toEqual({ [kept.outputName]: 7 });
 });
 
+test('a file whose entry this release cannot read is not freed', async () => {
+  const key = `job.${job.id}`;
+  app.disk.entries[key] = app.disk.entries[key].replace('"version":1', '"version":2');
+  app.disk.outputs['stray.mp4'] = 1;
+  const next = await app.relaunch();
+  await next.dispatch(freeUnlisted());
+  expect(Object.keys(app.disk.outputs)).toEqual([job.outputName]);
+  expect(next.state().message).toMatch(/^Some files were kept/);
+});
+
 test('Clear history keeps the files', async () => {
   await app.dispatch(clearHistory());
   expect(app.storedJobs()).toEqual([]);
