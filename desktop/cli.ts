@@ -1,9 +1,9 @@
 #!/usr/bin/env node
-import { estimatedBytes } from '../src/utils/media/estimate';
+import { estimatedBytes } from '../src/utils/media/plan/estimate';
 import { asFailure, Failure } from '../src/utils/media/failure';
-import { pictureNotices, sizeNotices } from '../src/utils/media/notices';
-import { describeChange } from '../src/utils/media/savings';
-import { formatBytes } from '../src/utils/media/units';
+import { pictureNotices, sizeNotices } from '../src/utils/text/notices';
+import { describeChange } from '../src/utils/text/savings';
+import { formatBytes } from '../src/utils/text/units';
 import { compressFile, type Listener } from './compressFile';
 import { findFfmpeg } from './ffmpeg';
 import { parseCompressOptions, USAGE } from './options';

@@ -1,14 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { access, constants, lstat, rm, stat } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
-import { planCompress } from '../src/utils/media/compress';
-import { encode } from '../src/utils/media/encode';
-import type { Workshop } from '../src/utils/media/engine';
-import { estimatedBytes, storageNeeded } from '../src/utils/media/estimate';
+import { planCompress } from '../src/utils/media/tools/compress';
+import { encode } from '../src/utils/media/job/produce';
+import type { Workshop } from '../src/utils/media/job/workshop';
+import { estimatedBytes, storageNeeded } from '../src/utils/media/plan/estimate';
 import { Failure } from '../src/utils/media/failure';
-import { inspect } from '../src/utils/media/inspect';
-import { outputName } from '../src/utils/media/names';
-import { planDurationMs, type Plan } from '../src/utils/media/plan';
+import { inspect } from '../src/utils/media/job/inspect';
+import { outputName } from '../src/utils/media/job/names';
+import { planDurationMs, type Plan } from '../src/utils/media/plan/plan';
 import { freeBytes, moveWithoutOverwriting } from './disk';
 import type { CompressOptions } from './options';
 

@@ -6,8 +6,8 @@ import {
   MIN_QUALITY_PCT,
   settingsFor,
   type CompressSettings,
-} from '../src/utils/media/presets';
-import { MAX_SIDE } from '../src/utils/media/source';
+} from '../src/utils/media/tools/presets';
+import { MAX_SIDE } from '../src/utils/media/source/facts';
 
 export const USAGE = `Usage:
   video-compressor                 serve the app to a browser on this computer

@@ -2,8 +2,8 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
-import { DESKTOP_ENCODERS } from '../src/utils/media/encoders';
-import type { Exit, Session, Workshop } from '../src/utils/media/engine';
+import { DESKTOP_ENCODERS } from '../src/utils/media/ffmpeg/encoders';
+import type { Exit, Session, Workshop } from '../src/utils/media/job/workshop';
 import { Failure } from '../src/utils/media/failure';
 
 const LOG_CHARACTERS = 8000;

@@ -4,11 +4,11 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import * as v from 'valibot';
-import type { Workshop } from '../../src/utils/media/engine';
+import type { Workshop } from '../../src/utils/media/job/workshop';
 import { asFailure } from '../../src/utils/media/failure';
-import { inspect } from '../../src/utils/media/inspect';
-import type { SourceMedia } from '../../src/utils/media/source';
-import { writeStill } from '../../src/utils/media/still';
+import { inspect } from '../../src/utils/media/job/inspect';
+import type { SourceMedia } from '../../src/utils/media/source/facts';
+import { writeStill } from '../../src/utils/media/job/still';
 import { folders } from './folders';
 import { Id, Offset } from './schemas';
 

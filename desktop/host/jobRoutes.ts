@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import express, { Router } from 'express';
 import * as v from 'valibot';
-import { encode, type EncodeTask } from '../../src/utils/media/encode';
-import type { Workshop } from '../../src/utils/media/engine';
+import { encode, type EncodeTask } from '../../src/utils/media/job/produce';
+import type { Workshop } from '../../src/utils/media/job/workshop';
 import { asFailure, Failure } from '../../src/utils/media/failure';
 import { moveWithoutOverwriting } from '../disk';
 import { copyPath } from './copyRoutes';

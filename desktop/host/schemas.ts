@@ -1,7 +1,7 @@
 /** All that a browser may send. No text in it can name a path outside our folders, or a filter. */
 import * as v from 'valibot';
-import type { Plan } from '../../src/utils/media/plan';
-import { MAX_DURATION_MS, MAX_SIDE } from '../../src/utils/media/source';
+import type { Plan } from '../../src/utils/media/plan/plan';
+import { MAX_DURATION_MS, MAX_SIDE } from '../../src/utils/media/source/facts';
 
 const between = (min: number, max: number) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 const whole = (min: number, max: number) => v.pipe(between(min, max), v.integer());

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { describeChange } from '../utils/media/savings';
-import { formatBytes, formatResolution } from '../utils/media/units';
+import { describeChange } from '../utils/text/savings';
+import { formatBytes, formatResolution } from '../utils/text/units';
 import { Words } from './Words';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native-paper';
-import { safeName } from '../utils/media/names';
+import { safeName } from '../utils/media/job/names';
 import { Prompt } from './Prompt';
 import { Words } from './Words';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { PRESET_RULES, type Preset } from '../utils/media/presets';
+import { PRESET_RULES, type Preset } from '../utils/media/tools/presets';
 import { Glyph } from './Glyph';
 import { BLACK, CORNER, RULE, TARGET, useColours, YELLOW } from './theme';
 import { Words } from './Words';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { sizeChange } from '../utils/media/savings';
-import { formatBytes } from '../utils/media/units';
+import { sizeChange } from '../utils/text/savings';
+import { formatBytes } from '../utils/text/units';
 import { BLACK, CORNER, RULE, YELLOW } from './theme';
 import { Words } from './Words';
 

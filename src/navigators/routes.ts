@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { Request } from '../utils/media/tools';
+import type { Request } from '../utils/media/tools/catalogue';
 
 export type TabRoutes = {
   Home: undefined;

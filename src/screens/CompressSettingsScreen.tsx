@@ -14,14 +14,19 @@ import type { StackProps } from '../navigators/routes';
 import { closeDraft } from '../store/draft';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { jobRequested } from '../store/liveJob';
-import { planCompress } from '../utils/media/compress';
-import { estimatedBytes } from '../utils/media/estimate';
+import { planCompress } from '../utils/media/tools/compress';
+import { estimatedBytes } from '../utils/media/plan/estimate';
 import { failureMessage } from '../utils/media/failure';
-import { pictureNotices, sizeNotices } from '../utils/media/notices';
-import { PRESETS, settingsFor, type CompressSettings, type Preset } from '../utils/media/presets';
-import { shortSide } from '../utils/media/source';
-import { TOOLS } from '../utils/media/tools';
-import { formatBytes, formatDuration, formatResolution } from '../utils/media/units';
+import { pictureNotices, sizeNotices } from '../utils/text/notices';
+import {
+  PRESETS,
+  settingsFor,
+  type CompressSettings,
+  type Preset,
+} from '../utils/media/tools/presets';
+import { shortSide } from '../utils/media/source/facts';
+import { TOOLS } from '../utils/media/tools/catalogue';
+import { formatBytes, formatDuration, formatResolution } from '../utils/text/units';
 
 const notice = (text: string) => <Notice key={text} text={text} />;
 

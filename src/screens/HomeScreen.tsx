@@ -9,8 +9,8 @@ import type { TabProps } from '../navigators/routes';
 import { selectJobs, selectTotalSaved } from '../store/history';
 import { useAppSelector } from '../store/hooks';
 import { failureMessage } from '../utils/media/failure';
-import { TOOLS } from '../utils/media/tools';
-import { formatBytes } from '../utils/media/units';
+import { TOOLS } from '../utils/media/tools/catalogue';
+import { formatBytes } from '../utils/text/units';
 import { StorageWarning } from './StorageWarning';
 import { usePicking } from './usePicking';
 

@@ -12,7 +12,7 @@ import type { StackProps } from '../navigators/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { cancelRequested, jobRequested } from '../store/liveJob';
 import { failureMessage } from '../utils/media/failure';
-import { formatDuration } from '../utils/media/units';
+import { formatDuration } from '../utils/text/units';
 
 const TICK_MS = 500;
 /** Cancel lies where Compress and Retry did, and must not catch the second half of a double tap. */

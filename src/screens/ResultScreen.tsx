@@ -14,7 +14,7 @@ import { isFileMissing } from '../store/outputs';
 import { removeFromList } from '../store/removal';
 import { openSystemSettings, saveToGallery, shareOutput } from '../store/sending';
 import { failureMessage } from '../utils/media/failure';
-import { formatDuration, formatResolution } from '../utils/media/units';
+import { formatDuration, formatResolution } from '../utils/text/units';
 import { dateOf, nameOf, statusOf } from './describeJob';
 import { StorageWarning } from './StorageWarning';
 import { useFreshOutputs } from './useFreshOutputs';

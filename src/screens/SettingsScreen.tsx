@@ -14,8 +14,8 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectUnlisted } from '../store/outputs';
 import { changePrefs } from '../store/prefs';
 import { clearHistory, freeUnlisted } from '../store/removal';
-import { FIXED_PRESETS } from '../utils/media/presets';
-import { formatBytes, formatCount } from '../utils/media/units';
+import { FIXED_PRESETS } from '../utils/media/tools/presets';
+import { formatBytes, formatCount } from '../utils/text/units';
 import { StorageWarning } from './StorageWarning';
 import { useFreshOutputs } from './useFreshOutputs';
 

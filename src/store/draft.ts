@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PickedVideo, PickOrigin } from '../utils/device/types';
 import { asFailure, type FailureCode } from '../utils/media/failure';
-import type { SourceMedia } from '../utils/media/source';
+import type { SourceMedia } from '../utils/media/source/facts';
 import type { Thunk } from './types';
 
 /** The video that the user has picked. */

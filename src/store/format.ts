@@ -4,7 +4,7 @@
  */
 import * as v from 'valibot';
 import { FAILURE_CODES } from '../utils/media/failure';
-import { FIXED_PRESETS, PRESETS } from '../utils/media/presets';
+import { FIXED_PRESETS, PRESETS } from '../utils/media/tools/presets';
 
 const VERSION = 1;
 

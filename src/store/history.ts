@@ -1,5 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { savedBytes } from '../utils/media/savings';
+import { savedBytes } from '../utils/text/savings';
 import type { Job } from './format';
 
 export const historySlice = createSlice({

@@ -1,9 +1,9 @@
 import { buffers, channel, type Channel } from 'redux-saga';
 import { call, cancel, fork, put, select, take, takeLeading } from 'typed-redux-saga';
 import type { Device, Order } from '../utils/device/types';
-import { storageNeeded } from '../utils/media/estimate';
+import { storageNeeded } from '../utils/media/plan/estimate';
 import { asFailure, Failure } from '../utils/media/failure';
-import { planRequest, type Request } from '../utils/media/tools';
+import { planRequest, type Request } from '../utils/media/tools/catalogue';
 import type { RunningJob } from './format';
 import { jobRecorded } from './history';
 import { doneJob, newJob, reportOn, stoppedJob } from './jobs';

@@ -1,11 +1,11 @@
 import uuid from 'react-native-uuid';
-import { estimatedBytes } from '../utils/media/estimate';
+import { estimatedBytes } from '../utils/media/plan/estimate';
 import { failureMessage, type FailureCode } from '../utils/media/failure';
-import { outputName } from '../utils/media/names';
-import { planDurationMs, type Plan } from '../utils/media/plan';
-import { describeChange } from '../utils/media/savings';
-import type { Request } from '../utils/media/tools';
-import { formatBytes } from '../utils/media/units';
+import { outputName } from '../utils/media/job/names';
+import { planDurationMs, type Plan } from '../utils/media/plan/plan';
+import { describeChange } from '../utils/text/savings';
+import type { Request } from '../utils/media/tools/catalogue';
+import { formatBytes } from '../utils/text/units';
 import type { DoneJob, Job, RunningJob } from './format';
 import type { RootState } from './types';
 

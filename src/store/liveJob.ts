@@ -1,6 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { FailureCode } from '../utils/media/failure';
-import type { Request } from '../utils/media/tools';
+import type { Request } from '../utils/media/tools/catalogue';
 
 export interface Running {
   status: 'running';

@@ -1,5 +1,5 @@
 import { statSync } from 'node:fs';
-import { formatBytes } from '../../src/utils/media/units';
+import { formatBytes } from '../../src/utils/text/units';
 import { browserSession } from '../support/browserSession';
 import { clip, digest, H264, largeClip, picture, plainClip, probe, tone } from '../support/clips';
 import { cut, fileOf, withUnknownSound } from '../support/editFile';

@@ -1,8 +1,12 @@
-import { encodeArguments } from '../../src/utils/media/command/arguments';
-import { planCompress } from '../../src/utils/media/compress';
-import { ANDROID_ENCODERS, DESKTOP_ENCODERS, IOS_ENCODERS } from '../../src/utils/media/encoders';
-import { encoderBitrate } from '../../src/utils/media/estimate';
-import { settingsFor } from '../../src/utils/media/presets';
+import { encodeArguments } from '../../src/utils/media/ffmpeg/arguments';
+import { planCompress } from '../../src/utils/media/tools/compress';
+import {
+  ANDROID_ENCODERS,
+  DESKTOP_ENCODERS,
+  IOS_ENCODERS,
+} from '../../src/utils/media/ffmpeg/encoders';
+import { encoderBitrate } from '../../src/utils/media/plan/estimate';
+import { settingsFor } from '../../src/utils/media/tools/presets';
 import { sourceOf } from '../support/sources';
 
 const turned = { transposed: true, flipX: true, flipY: false };

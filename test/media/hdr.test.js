@@ -1,5 +1,5 @@
-import { toSdr } from '../../src/utils/media/command/toneCurve';
-import { pictureNotices } from '../../src/utils/media/notices';
+import { toSdr } from '../../src/utils/media/ffmpeg/toneCurve';
+import { pictureNotices } from '../../src/utils/text/notices';
 import { clip, isFfmpeg7, meanDifference, pixels } from '../support/clips';
 import { compress } from '../support/compress';
 import { withDolbyVision } from '../support/editFile';

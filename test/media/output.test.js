@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { estimatedBytes } from '../../src/utils/media/estimate';
-import { FIXED_PRESETS } from '../../src/utils/media/presets';
+import { estimatedBytes } from '../../src/utils/media/plan/estimate';
+import { FIXED_PRESETS } from '../../src/utils/media/tools/presets';
 import { clip, H264, picture, plainClip, tone } from '../support/clips';
 import { compress } from '../support/compress';
 import { fileOf } from '../support/editFile';

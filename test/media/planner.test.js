@@ -1,9 +1,9 @@
-import { planCompress } from '../../src/utils/media/compress';
-import { estimatedBytes } from '../../src/utils/media/estimate';
-import { sizeNotices } from '../../src/utils/media/notices';
-import { settingsFor, shortSideChoices } from '../../src/utils/media/presets';
-import { describeChange } from '../../src/utils/media/savings';
-import { formatBytes, formatDuration } from '../../src/utils/media/units';
+import { planCompress } from '../../src/utils/media/tools/compress';
+import { estimatedBytes } from '../../src/utils/media/plan/estimate';
+import { sizeNotices } from '../../src/utils/text/notices';
+import { settingsFor, shortSideChoices } from '../../src/utils/media/tools/presets';
+import { describeChange } from '../../src/utils/text/savings';
+import { formatBytes, formatDuration } from '../../src/utils/text/units';
 import { sourceOf } from '../support/sources';
 
 const plan = (preset, settings, source = sourceOf()) =>

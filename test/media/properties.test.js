@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { JobOrder } from '../../desktop/host/schemas';
-import { encodeArguments } from '../../src/utils/media/command/arguments';
-import { planCompress } from '../../src/utils/media/compress';
-import { ANDROID_ENCODERS, DESKTOP_ENCODERS } from '../../src/utils/media/encoders';
-import { encoderBitrate, estimatedBytes } from '../../src/utils/media/estimate';
+import { encodeArguments } from '../../src/utils/media/ffmpeg/arguments';
+import { planCompress } from '../../src/utils/media/tools/compress';
+import { ANDROID_ENCODERS, DESKTOP_ENCODERS } from '../../src/utils/media/ffmpeg/encoders';
+import { encoderBitrate, estimatedBytes } from '../../src/utils/media/plan/estimate';
 import { Failure } from '../../src/utils/media/failure';
-import { PRESETS } from '../../src/utils/media/presets';
-import { readSource } from '../../src/utils/media/probe/readSource';
-import { Report } from '../../src/utils/media/probe/report';
+import { PRESETS } from '../../src/utils/media/tools/presets';
+import { readSource } from '../../src/utils/media/source/readSource';
+import { Report } from '../../src/utils/media/source/report';
 import { sourceOf } from '../support/sources';
 
 fc.configureGlobal({ seed: 20_270_105, numRuns: 1000 });

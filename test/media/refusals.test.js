@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { inspect } from '../../src/utils/media/inspect';
+import { inspect } from '../../src/utils/media/job/inspect';
 import { clip, H264, isFfmpeg7, picture, plainClip, tone } from '../support/clips';
 import { compress, desktop } from '../support/compress';
 import { cut, fileOf, zeroed } from '../support/editFile';

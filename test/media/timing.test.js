@@ -1,4 +1,4 @@
-import { pictureNotices } from '../../src/utils/media/notices';
+import { pictureNotices } from '../../src/utils/text/notices';
 import { clip, H264, picture, pixels, tone } from '../support/clips';
 import { compress } from '../support/compress';
 import { edited, fileOf, joined } from '../support/editFile';

@@ -1,7 +1,7 @@
 import { phone } from './fakes/phone';
 import { files } from '../../src/utils/device/files';
 import { workshop } from '../../src/utils/device/media';
-import { estimatedBytes } from '../../src/utils/media/estimate';
+import { estimatedBytes } from '../../src/utils/media/plan/estimate';
 import { clip, H264, picture, plainClip, tone } from '../support/clips';
 import { compress } from '../support/compress';
 import { engineContract } from '../support/engineContract';

@@ -7,7 +7,7 @@ import { files } from '../../src/utils/device/files';
 import { outputPath } from '../../src/utils/device/folders';
 import { media } from '../../src/utils/device/media';
 import { picker } from '../../src/utils/device/picker';
-import { planCompress } from '../../src/utils/media/compress';
+import { planCompress } from '../../src/utils/media/tools/compress';
 import { AWKWARD } from './awkwardName';
 
 const { disk, ffmpegKit, pickers } = phone;

@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { createWorkshop } from '../../desktop/workshop';
-import { planCompress } from '../../src/utils/media/compress';
-import { encode } from '../../src/utils/media/encode';
-import { inspect } from '../../src/utils/media/inspect';
-import { settingsFor } from '../../src/utils/media/presets';
+import { planCompress } from '../../src/utils/media/tools/compress';
+import { encode } from '../../src/utils/media/job/produce';
+import { inspect } from '../../src/utils/media/job/inspect';
+import { settingsFor } from '../../src/utils/media/tools/presets';
 import { digest, newFolder, probe } from './clips';
 
 export const desktop = createWorkshop('');

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
-import { estimatedBytes } from '../../src/utils/media/estimate';
-import { inspect } from '../../src/utils/media/inspect';
-import { writeStill } from '../../src/utils/media/still';
+import { estimatedBytes } from '../../src/utils/media/plan/estimate';
+import { inspect } from '../../src/utils/media/job/inspect';
+import { writeStill } from '../../src/utils/media/job/still';
 import { clip, H264, largeClip, newFolder, picture, pixels, plainClip, probe, tone } from './clips';
 import { compress } from './compress';
 import { fileOf } from './editFile';

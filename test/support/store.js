@@ -2,7 +2,7 @@ import { createStore } from '../../src/store/createStore';
 import { pickVideo } from '../../src/store/draft';
 import { selectJobs } from '../../src/store/history';
 import { jobRequested } from '../../src/store/liveJob';
-import { settingsFor } from '../../src/utils/media/presets';
+import { settingsFor } from '../../src/utils/media/tools/presets';
 import { fakeDevice } from './fakeDevice';
 import { until } from './wait';
 

@@ -1,5 +1,5 @@
 import { exists } from '@dr.pogodin/react-native-fs';
-import type { Engine, Exit, Session } from '../media/engine';
+import type { Engine, Exit, Session } from '../media/job/workshop';
 import { Failure } from '../media/failure';
 import { loadKit, type Kit, type KitSession } from './ffmpegKit';
 import { remove, scratchPath } from './folders';

@@ -8,7 +8,7 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
-import { safeName } from '../media/names';
+import { safeName } from '../media/job/names';
 import { fileUrl, outputPath } from './folders';
 import type { Gallery } from './types';
 

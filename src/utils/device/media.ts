@@ -1,11 +1,11 @@
 import { exists, moveFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-import { encode } from '../media/encode';
-import { ANDROID_ENCODERS, IOS_ENCODERS } from '../media/encoders';
-import type { Workshop } from '../media/engine';
+import { encode } from '../media/job/produce';
+import { ANDROID_ENCODERS, IOS_ENCODERS } from '../media/ffmpeg/encoders';
+import type { Workshop } from '../media/job/workshop';
 import { Failure } from '../media/failure';
-import { inspect } from '../media/inspect';
-import { writeStill } from '../media/still';
+import { inspect } from '../media/job/inspect';
+import { writeStill } from '../media/job/still';
 import { engine } from './engine';
 import { fileUrl, outputPath, remove, scratchPath, thumbnailPath } from './folders';
 import { addScrap } from './scraps';

@@ -1,5 +1,5 @@
-import type { Plan } from '../media/plan';
-import type { SourceMedia } from '../media/source';
+import type { Plan } from '../media/plan/plan';
+import type { SourceMedia } from '../media/source/facts';
 
 export type PickOrigin = 'photos' | 'files';
 

@@ -1,5 +1,5 @@
-import type { Exit, Session, Workshop } from './engine';
-import { Failure, saysDiskIsFull } from './failure';
+import type { Exit, Session, Workshop } from './workshop';
+import { Failure, saysDiskIsFull } from '../failure';
 
 /** A hardware encoder that hangs may never notice a cancel. */
 const EXIT_GRACE_SECONDS = 10;

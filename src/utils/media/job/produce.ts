@@ -1,10 +1,10 @@
 import { tryAttempt, type Outcome, type Task } from './attempt';
-import type { Workshop } from './engine';
-import { encoderBitrate, videoBitrateWithin } from './estimate';
-import { asFailure, Failure, saysDiskIsFull } from './failure';
-import { withToneTable } from './command/filters';
-import type { Plan } from './plan';
-import type { Picture } from './source';
+import type { Workshop } from './workshop';
+import { encoderBitrate, videoBitrateWithin } from '../plan/estimate';
+import { asFailure, Failure, saysDiskIsFull } from '../failure';
+import { withToneTable } from '../ffmpeg/filters';
+import type { Plan } from '../plan/plan';
+import type { Picture } from '../source/facts';
 import { writeFrame } from './still';
 
 const THUMBNAIL_SHORT_SIDE = 360;

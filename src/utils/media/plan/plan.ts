@@ -1,4 +1,4 @@
-import type { Picture } from './source';
+import type { Picture } from '../source/facts';
 
 export interface VideoPlan {
   index: number;

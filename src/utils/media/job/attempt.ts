@@ -1,10 +1,10 @@
-import { encodeArguments, type Attempt } from './command/arguments';
-import type { Workshop } from './engine';
-import { estimatedBytes } from './estimate';
+import { encodeArguments, type Attempt } from '../ffmpeg/arguments';
+import type { Workshop } from './workshop';
+import { estimatedBytes } from '../plan/estimate';
 import { fillReport } from './inspect';
 import { judgeOutput, type Verdict } from './judge';
-import { planDurationMs, type Plan } from './plan';
-import { Report } from './probe/report';
+import { planDurationMs, type Plan } from '../plan/plan';
+import { Report } from '../source/report';
 import { supervise } from './supervise';
 
 const STALL_SECONDS = 30;

@@ -1,8 +1,8 @@
-import { largestAcceptedBytes } from './estimate';
-import { finite, type Fields } from './probe/fields';
-import { planDurationMs, type Plan } from './plan';
-import type { Report } from './probe/report';
-import { AAC_FRAME_SAMPLES } from './source';
+import { largestAcceptedBytes } from '../plan/estimate';
+import { finite, type Fields } from '../source/fields';
+import { planDurationMs, type Plan } from '../plan/plan';
+import type { Report } from '../source/report';
+import { AAC_FRAME_SAMPLES } from '../source/facts';
 
 export type Verdict = 'good' | 'malformed' | 'short' | 'too-big';
 

@@ -1,7 +1,7 @@
 import { planCompress } from './compress';
-import type { Plan } from './plan';
+import type { Plan } from '../plan/plan';
 import type { CompressSettings } from './presets';
-import type { SourceMedia } from './source';
+import type { SourceMedia } from '../source/facts';
 
 interface SettingsByTool {
   compress: CompressSettings;

@@ -1,5 +1,5 @@
 import { planDurationMs, type Plan, type VideoPlan } from './plan';
-import { AAC_FRAME_SAMPLES } from './source';
+import { AAC_FRAME_SAMPLES } from '../source/facts';
 
 const CONTAINER_FACTOR = 1.02;
 const STORAGE_FACTOR = 1.5;

@@ -1,9 +1,9 @@
-import { fitSize } from './compress';
-import type { Workshop } from './engine';
-import { Failure } from './failure';
-import { ownRotation, pictureFilters, withToneTable } from './command/filters';
-import { inputArguments } from './command/input';
-import type { Picture, SourceMedia } from './source';
+import { fitSize } from '../tools/compress';
+import type { Workshop } from './workshop';
+import { Failure } from '../failure';
+import { ownRotation, pictureFilters, withToneTable } from '../ffmpeg/filters';
+import { inputArguments } from '../ffmpeg/input';
+import type { Picture, SourceMedia } from '../source/facts';
 import { supervise } from './supervise';
 
 const POSTER_SHORT_SIDE = 540;

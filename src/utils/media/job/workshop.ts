@@ -1,4 +1,4 @@
-import type { Encoder } from './encoders';
+import type { Encoder } from '../ffmpeg/encoders';
 
 /**
  * Builds the arguments around the address that the engine made for the input: `file:` and a path,

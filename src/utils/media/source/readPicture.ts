@@ -1,5 +1,5 @@
 import { positive, type Fields } from './fields';
-import type { Colour, Hdr, Orientation, Picture } from '../source';
+import type { Colour, Hdr, Orientation, Picture } from './facts';
 
 const CURVES: Partial<Record<string, Hdr['curve']>> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
 const DOLBY_BASE_CURVES: typeof CURVES = { 1: 'pq', 4: 'hlg', 6: 'pq' };

@@ -1,8 +1,8 @@
-import type { Workshop } from './engine';
-import { Failure } from './failure';
-import { readSource } from './probe/readSource';
-import { probeArguments, Report } from './probe/report';
-import type { SourceMedia } from './source';
+import type { Workshop } from './workshop';
+import { Failure } from '../failure';
+import { readSource } from '../source/readSource';
+import { probeArguments, Report } from '../source/report';
+import type { SourceMedia } from '../source/facts';
 import { supervise } from './supervise';
 
 export async function fillReport(

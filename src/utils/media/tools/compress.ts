@@ -1,9 +1,15 @@
-import { smallestPossibleBytes, videoBitrateForEstimate } from './estimate';
-import { Failure } from './failure';
-import type { AudioPlan, Plan, VideoPlan } from './plan';
+import { smallestPossibleBytes, videoBitrateForEstimate } from '../plan/estimate';
+import { Failure } from '../failure';
+import type { AudioPlan, Plan, VideoPlan } from '../plan/plan';
 import { PRESET_RULES, type CompressSettings } from './presets';
-import { MAX_SAVING_PCT } from './savings';
-import { endMs, shortSide, type AudioTrack, type SourceMedia, type VideoTrack } from './source';
+import { MAX_SAVING_PCT } from '../../text/savings';
+import {
+  endMs,
+  shortSide,
+  type AudioTrack,
+  type SourceMedia,
+  type VideoTrack,
+} from '../source/facts';
 
 export const MAX_FRAME_RATE = 60;
 

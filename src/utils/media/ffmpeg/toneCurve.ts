@@ -1,4 +1,4 @@
-import type { Hdr } from '../source';
+import type { Hdr } from '../source/facts';
 
 type Triple = readonly [number, number, number];
 

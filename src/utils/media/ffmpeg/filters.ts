@@ -1,5 +1,5 @@
-import type { Workshop } from '../engine';
-import type { Colour, Orientation, Picture } from '../source';
+import type { Workshop } from '../job/workshop';
+import type { Colour, Orientation, Picture } from '../source/facts';
 import { toneMapFilters, toneTable } from './toneMap';
 
 export interface PictureChange {

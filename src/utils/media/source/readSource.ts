@@ -14,7 +14,7 @@ import {
   type SourceMedia,
   type Track,
   type VideoTrack,
-} from '../source';
+} from './facts';
 import { chooseStreams } from './streams';
 
 /** Only an MP4 that is not in fragments states each track's length, frames and bitrate. */

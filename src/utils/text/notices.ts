@@ -1,6 +1,6 @@
-import { MAX_FRAME_RATE } from './compress';
-import { estimatedBytes } from './estimate';
-import type { Plan } from './plan';
+import { MAX_FRAME_RATE } from '../media/tools/compress';
+import { estimatedBytes } from '../media/plan/estimate';
+import type { Plan } from '../media/plan/plan';
 
 /** What a plan does to the picture that the user did not ask for. */
 export const pictureNotices = ({ video }: Plan): string[] =>

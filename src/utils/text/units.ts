@@ -1,4 +1,4 @@
-import { shortSide } from './source';
+import { shortSide } from '../media/source/facts';
 
 const UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 

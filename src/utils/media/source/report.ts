@@ -1,5 +1,5 @@
 import { parseLine, type Fields } from './fields';
-import { inputArguments } from '../command/input';
+import { inputArguments } from '../ffmpeg/input';
 import { Timeline } from './timeline';
 
 /** `ends` reads the header and the first and last packets; `whole` reads every packet. */

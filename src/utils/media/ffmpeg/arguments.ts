@@ -1,9 +1,9 @@
-import type { Encoder } from '../encoders';
+import type { Encoder } from './encoders';
 import { escapeOnce } from './escape';
 import { ownRotation, pictureFilters, shrinkFactor } from './filters';
 import { inputArguments } from './input';
-import type { Plan, VideoPlan } from '../plan';
-import { shortSide } from '../source';
+import type { Plan, VideoPlan } from '../plan/plan';
+import { shortSide } from '../source/facts';
 import { soundArguments } from './sound';
 
 export interface Attempt {

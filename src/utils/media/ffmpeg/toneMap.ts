@@ -7,7 +7,7 @@
  *   chroma, and what the 1D curve gets wrong in the luma of strong colours.
  */
 import { escapeOnce } from './escape';
-import type { Hdr } from '../source';
+import type { Hdr } from '../source/facts';
 import { toSdr } from './toneCurve';
 
 /** Odd, so that greys lie on the grid and stay grey. */

@@ -1,4 +1,4 @@
-import type { AudioPlan } from '../plan';
+import type { AudioPlan } from '../plan/plan';
 
 /** Less than a frame of AAC. */
 const ON_TIME_MS = 20;

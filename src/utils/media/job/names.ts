@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { Tool } from './tools';
+import type { Tool } from '../tools/catalogue';
 
 const MAX_PREFIX_CHARACTERS = 40;
 /** File systems allow 255 bytes, and the rest of the name needs room. */
