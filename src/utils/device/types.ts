@@ -1,5 +1,8 @@
+import type { FailureCode } from '../media/failure';
+import type { Container } from '../media/formats';
+import type { Made, Progress } from '../media/job/task';
 import type { Plan } from '../media/plan/plan';
-import type { SourceMedia } from '../media/source/facts';
+import type { Facts } from '../media/source/facts';
 
 export type PickOrigin = 'photos' | 'files';
 
@@ -11,35 +14,72 @@ export interface PickedVideo {
   name: string;
 }
 
+/** A file that was chosen or sent, and cannot be had. It holds up no other. */
+export interface RefusedPick {
+  name: string;
+  code: FailureCode;
+}
+
+export type Picked = PickedVideo | RefusedPick;
+
+export interface PickWish {
+  origin: PickOrigin;
+  several: boolean;
+  /** Offer files that have only sound too. */
+  sound: boolean;
+}
+
 export interface Picker {
   /** Where this platform can pick from, the usual place first. */
   origins: readonly PickOrigin[];
-  /** Resolves with null when the user backs out. `onChosen` marks the start of any slow copy. */
-  pick(origin: PickOrigin, onChosen: () => void): Promise<PickedVideo | null>;
-  /** Removes the copy and the poster that picking caused, if any. Never touches the original. */
+  /** Resolves with none when the user backs out. `onChosen` marks the start of any slow copy. */
+  pick(wish: PickWish, onChosen: () => void): Promise<Picked[]>;
+  /** Calls back with what another app shares, or is dropped on the page; also for the launch. */
+  onShared(listener: (files: Picked[]) => void): void;
+  /** Gives up access, and removes any copy that we caused. Never touches the original. */
   release(video: PickedVideo): Promise<void>;
 }
 
-export interface Order {
+/** What pictures can be taken from: a picked video, or one of our outputs. */
+export type Clip = { video: PickedVideo; source: Facts } | { outputName: string };
+
+/** The address of a temporary file. Whoever asked for it releases it. */
+export interface Loan {
+  url: string;
+  /** Never rejects. */
+  release(): void;
+}
+
+export interface FrameWish {
+  atMs: number;
+  shortSide: number;
+  /** False takes the keyframe before, which is much quicker. */
+  exact: boolean;
+}
+
+export interface Work {
   jobId: string;
   video: PickedVideo;
   plan: Plan;
   outputName: string;
 }
 
+/** Each call rejects with a Failure, and after an abort only once FFmpeg has exited and its files are gone. */
 export interface Media {
-  inspect(video: PickedVideo): Promise<SourceMedia>;
-  /** Resolves with the address of a still of the picked video. */
-  poster(video: PickedVideo, source: SourceMedia): Promise<string>;
-  /**
-   * Puts a checked output under its name, never over another file, and a thumbnail under the job's
-   * id. On failure or abort it rejects only after FFmpeg has exited and its files are gone.
-   */
-  encode(
-    order: Order,
-    onProgress: (fraction: number) => void,
+  inspect(video: PickedVideo, signal: AbortSignal): Promise<Facts>;
+  /** The times of the keyframes within some seconds of `nearMs`. */
+  keyframes(
+    video: PickedVideo,
+    source: Facts,
+    nearMs: number,
     signal: AbortSignal,
-  ): Promise<{ sizeBytes: number }>;
+  ): Promise<number[]>;
+  /** One frame as an image: upright, and in standard colour. */
+  frame(clip: Clip, wish: FrameWish, signal: AbortSignal): Promise<Loan>;
+  /** A small MP4 of up to 30 s from `startMs`, for a file that the player cannot play. */
+  preview(clip: Clip, startMs: number, signal: AbortSignal): Promise<Loan>;
+  /** Puts a checked output under its name, never over another file, and a thumbnail under the job's id. */
+  produce(work: Work, onProgress: (progress: Progress) => void, signal: AbortSignal): Promise<Made>;
 }
 
 /** Outputs go by name and thumbnails by job id, since iOS moves the app's folder at each update. */
@@ -48,6 +88,8 @@ export interface Files {
   listOutputs(): Promise<Record<string, number>>;
   outputUrl(name: string): string;
   thumbnailUrl(jobId: string): string;
+  /** The ids of the jobs that have a thumbnail. */
+  listThumbnails(): Promise<string[]>;
   /** Both succeed when the file is gone already. */
   removeOutput(name: string): Promise<void>;
   removeThumbnail(jobId: string): Promise<void>;
@@ -64,16 +106,28 @@ export interface Storage {
 }
 
 export interface Gallery {
+  /** Whether this platform's gallery holds the format. What it does not is saved to Files. */
+  takes(container: Container): boolean;
   /** `saved` means that exactly one copy was added; a rejection means that none was. */
   save(outputName: string, album: string): Promise<'saved' | 'denied'>;
+  /** Asks where to put a copy. Our own file stays. */
+  saveToFiles(outputName: string): Promise<'saved' | 'cancelled'>;
   openSettings(): Promise<void>;
 }
 
-/** Keeps a job alive and the screen awake. None of it rejects: a job never depends on a notice. */
+export interface Activity {
+  /** Such as "Converting 3 of 30". */
+  title: string;
+  sourceName: string;
+  /** Of the whole queue. */
+  percent: number;
+}
+
+/** Keeps a queue alive and the screen awake. None of it rejects: a job never depends on a notice. */
 export interface Presence {
-  begin(sourceName: string): void;
-  /** Called at most once for each whole percent. */
-  progress(percent: number): void;
+  begin(activity: Activity): void;
+  /** Called only when something in it has changed. */
+  progress(activity: Activity): void;
   /** Shows `report` as a notification if the app is in the background. */
   end(report: { title: string; body: string } | null): Promise<void>;
   /** Calls back when the system is about to end the encoder, as iOS does in the background. */
@@ -89,6 +143,6 @@ export interface Device {
   storage: Storage;
   gallery: Gallery;
   /** Opens the system's share sheet. Closing the sheet is not a failure. */
-  share(outputName: string): Promise<void>;
+  share(outputNames: string[]): Promise<void>;
   presence: Presence;
 }

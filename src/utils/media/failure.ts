@@ -1,24 +1,55 @@
-const MESSAGES = {
-  UNREADABLE: "Can't read this video.",
-  DOLBY_VISION_5: "Can't read this video. Dolby Vision profile 5 isn't supported.",
-  SOUND_UNREADABLE: "Can't read this video's sound. Mute it to compress the picture alone.",
-  INCOMPLETE: 'This video is incomplete.',
-  TOO_LARGE: 'This video is too large. The limits are 8192 pixels a side and 24 hours.',
-  NO_STORAGE: 'Not enough storage.',
-  ENCODER_UNAVAILABLE: "This format isn't supported on this phone.",
-  OVER_ESTIMATE: "This video won't fit in so small a size. Choose a higher quality.",
-  ENGINE_UNAVAILABLE: "The video engine isn't running. Start the app again.",
-  BUSY: 'Another video is being compressed. Wait for it to finish.',
-  INTERRUPTED: 'The app was closed before this finished.',
-  CANCELLED: 'Cancelled.',
-  UNEXPECTED: 'Something went wrong. Your video is untouched.',
-} as const;
+/** Stored history holds these, so none is ever renamed or removed. `text/messages.ts` has the words. */
+export const FAILURE_CODES = [
+  // The source
+  'UNREADABLE',
+  'EMPTY',
+  'PHOTO',
+  'NO_PICTURE',
+  'DRM',
+  'LIST_OF_FILES',
+  'DOLBY_VISION_5',
+  'INCOMPLETE',
+  'TOO_LARGE',
+  'NO_SOUND',
+  'SOUND_UNREADABLE',
+  'SOURCE_GONE',
+  'SOURCE_CHANGED',
+  'READ_TOO_SLOW',
+  // The request
+  'NO_SUCH_TRACK',
+  'SPAN_OUTSIDE',
+  'SPAN_TOO_SHORT',
+  'WONT_FIT',
+  'TOO_MANY',
+  // The job
+  'OVER_ESTIMATE',
+  'NO_STORAGE',
+  'FILE_TOO_BIG',
+  'FOLDER_GONE',
+  'ENCODER_UNAVAILABLE',
+  'ENGINE_STOPPED',
+  'ENGINE_UNAVAILABLE',
+  'BUSY',
+  'INTERRUPTED',
+  'CANCELLED',
+  'UNEXPECTED',
+] as const;
 
-export type FailureCode = keyof typeof MESSAGES;
+export type FailureCode = (typeof FAILURE_CODES)[number];
 
-export const FAILURE_CODES = Object.keys(MESSAGES) as FailureCode[];
+const PASSING: readonly FailureCode[] = [
+  'READ_TOO_SLOW',
+  'NO_STORAGE',
+  'FOLDER_GONE',
+  'ENGINE_STOPPED',
+  'ENGINE_UNAVAILABLE',
+  'BUSY',
+  'INTERRUPTED',
+  'UNEXPECTED',
+];
 
-export const failureMessage = (code: FailureCode): string => MESSAGES[code];
+/** Whether the same order may end otherwise when it is tried again. */
+export const canRetry = (code: FailureCode): boolean => PASSING.includes(code);
 
 /** The one error type that reaches users. `detail` is for developers, and is never stored. */
 export class Failure extends Error {
@@ -26,18 +57,36 @@ export class Failure extends Error {
     readonly code: FailureCode,
     readonly detail = '',
   ) {
-    super(failureMessage(code));
+    super(code);
   }
 }
 
-/** FFmpeg, Node, SQLite and the phones' file APIs tell of a full disk only in their own words. */
-export const saysDiskIsFull = (text: string): boolean =>
-  /no space left|ENOSPC|EDQUOT|quota exceeded|disk is full|enough space|out of space/i.test(text);
+/** The planner's refusal of a size limit, with what would fit. */
+export class WontFit extends Failure {
+  constructor(
+    readonly limitBytes: number,
+    readonly smallestBytes: number,
+    /** Null if not even the shortest span would. */
+    readonly longestMs: number | null,
+  ) {
+    super('WONT_FIT');
+  }
+}
+
+/** FFmpeg, Node, SQLite and the phones' file APIs tell of a failed write only in their own words. */
+export function writeFault(text: string): FailureCode | undefined {
+  if (
+    /no space left|ENOSPC|EDQUOT|quota exceeded|disk is full|enough space|out of space/i.test(text)
+  ) {
+    return 'NO_STORAGE';
+  }
+  return /: File too large|EFBIG|SIGXFSZ/.test(text) ? 'FILE_TOO_BIG' : undefined;
+}
 
 export function asFailure(error: unknown): Failure {
   if (error instanceof Failure) {
     return error;
   }
   const detail = String(error);
-  return new Failure(saysDiskIsFull(detail) ? 'NO_STORAGE' : 'UNEXPECTED', detail);
+  return new Failure(writeFault(detail) ?? 'UNEXPECTED', detail);
 }

@@ -1,4 +1,4 @@
-export const MAX_SAVING_PCT = 90;
+import { MAX_SAVING_PCT } from '../media/tools/compress';
 
 export const savedBytes = (before: number, after: number): number => Math.max(0, before - after);
 

@@ -1,4 +1,5 @@
 import { shortSide } from '../media/source/facts';
+import { MAX_LIMIT_BYTES } from '../media/tools/compress';
 
 const UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 
@@ -13,7 +14,45 @@ export function formatBytes(bytes: number): string {
   return `${Number(value.toFixed(unit > 1 && value < 100 ? 1 : 0))} ${UNITS[unit]}`;
 }
 
-/** `0:07`, `12:30` or `1:02:03`. */
+/** To two figures, so that a size that is needed never reads as less than it is. */
+export function roundedUp(bytes: number): number {
+  const step = 10 ** Math.max(0, Math.floor(Math.log10(bytes)) - 1);
+  return Math.ceil(bytes / step) * step;
+}
+
+const UNIT_BYTES: Partial<Record<string, number>> = {
+  '': 1e6,
+  b: 1,
+  k: 1e3,
+  kb: 1e3,
+  m: 1e6,
+  mb: 1e6,
+  g: 1e9,
+  gb: 1e9,
+  kib: 2 ** 10,
+  mib: 2 ** 20,
+  gib: 2 ** 30,
+};
+
+/**
+ * Reads `8`, `7.5`, `7,5`, `20 mb` or `8MiB`. A bare number is megabytes. Null for anything else,
+ * and for `1,000`, which is one to some people and a thousand to others.
+ */
+export function parseBytes(text: string): number | null {
+  const [, number, unit = ''] = /^(\d+(?:[.,]\d*)?|[.,]\d+)\s*([a-z]*)$/i.exec(text.trim()) ?? [];
+  if (number === undefined || /^[1-9]\d{0,2},\d{3}$/.test(number)) {
+    return null;
+  }
+  const exact = Number(number.replace(',', '.')) * (UNIT_BYTES[unit.toLowerCase()] ?? NaN);
+  const bytes = Math.floor(exact + 1e-6);
+  return bytes >= 1 && bytes <= MAX_LIMIT_BYTES ? bytes : null;
+}
+
+/** `0:07`, `12:30` or `1:02:03`, and `0.4 s` for a video that would read as no time at all. */
+export const formatLength = (ms: number): string =>
+  ms < 950 ? `${Math.max(1, Math.round(ms / 100)) / 10} s` : formatDuration(ms);
+
+/** As on a clock: `0:07`, `12:30` or `1:02:03`. */
 export function formatDuration(ms: number): string {
   const seconds = Math.round(ms / 1000);
   const minutes = Math.floor(seconds / 60);

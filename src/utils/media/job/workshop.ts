@@ -11,6 +11,8 @@ export interface Exit {
   code: number;
   /** The last few kilobytes of the log. */
   log: string;
+  /** Where FFmpeg is a process of its own, the signal that ended it. */
+  signal?: string;
 }
 
 export interface Session {
@@ -20,7 +22,10 @@ export interface Session {
   cancel(): void;
 }
 
-/** FFmpeg on one platform. `input` is a path, or on Android a `content://` address. */
+/**
+ * FFmpeg on one platform. `input` is a path, or on Android a `content://` address. A job runs up to
+ * five sessions at once.
+ */
 export interface Engine {
   /** Runs ffprobe, and hands over its report line by line: a packet list can be very long. */
   probe(input: string, command: Command, onLine: (line: string) => void): Session;
@@ -28,15 +33,22 @@ export interface Engine {
   run(input: string, command: Command, onPosition: (outputMs: number) => void): Session;
 }
 
-/** All that the job steps need from a platform. */
+/** All that the job steps need from a platform. There is one for each launch. */
 export interface Workshop {
   engine: Engine;
-  /** In the order to try them. */
+  /** For each codec, in the order to try them. */
   encoders: readonly Encoder[];
-  /** Writes a small ASCII file, such as the colour table for HDR. */
+  /** The routes that failed where another then worked. They are not tried again. */
+  failedRoutes: Set<string>;
+  /** Small ASCII files, such as the colour table for HDR. */
   write(path: string, text: string): Promise<void>;
+  read(path: string): Promise<string>;
+  /** A file's size in bytes, or null if it is not there. */
+  size(path: string): Promise<number | null>;
   /** Deletes a file, if it is there. */
   remove(path: string): Promise<void>;
   /** Calls back once a second until the returned function is called. */
   everySecond(tick: () => void): () => void;
+  /** Lets the screen draw, between the slices of a long calculation. */
+  breathe(): Promise<void>;
 }

@@ -1,27 +1,48 @@
-import { planCompress } from './compress';
+import * as v from 'valibot';
+import { asFailure, type Failure } from '../failure';
 import type { Plan } from '../plan/plan';
-import type { CompressSettings } from './presets';
-import type { SourceMedia } from '../source/facts';
+import { makePlan } from '../plan/planner';
+import type { Wish } from '../plan/wish';
+import type { Facts } from '../source/facts';
+import { AudioSchema, audioWish } from './audio';
+import { CompressSchema, compressWish } from './compress';
+import { ConvertSchema, convertWish } from './convert';
+import { TrimSchema, trimWish } from './trim';
 
-interface SettingsByTool {
-  compress: CompressSettings;
-}
+/** Stored history holds requests, so a change to a tool's settings is a change of stored format. */
+export const RequestSchema = v.variant('tool', [
+  v.object({ tool: v.literal('compress'), settings: CompressSchema }),
+  v.object({ tool: v.literal('convert'), settings: ConvertSchema }),
+  v.object({ tool: v.literal('audio'), settings: AudioSchema }),
+  v.object({ tool: v.literal('trim'), settings: TrimSchema }),
+]);
 
-export type Tool = keyof SettingsByTool;
+export type ToolRequest = v.InferOutput<typeof RequestSchema>;
+export type Tool = ToolRequest['tool'];
+export type SettingsOf = { [R in ToolRequest as R['tool']]: R['settings'] };
 
-export type Request<T extends Tool = Tool> = {
-  [K in T]: { tool: K; settings: SettingsByTool[K] };
-}[T];
-
-export const TOOLS: {
-  [K in Tool]: {
-    label: string;
-    icon: string;
-    plan(source: SourceMedia, settings: SettingsByTool[K]): Plan;
-  };
-} = {
-  compress: { label: 'Compress', icon: 'arrow-collapse-vertical', plan: planCompress },
+const WISHES: { [T in Tool]: (facts: Facts, settings: SettingsOf[T]) => Wish } = {
+  compress: compressWish,
+  convert: convertWish,
+  audio: audioWish,
+  trim: trimWish,
 };
 
-export const planRequest = <T extends Tool>(source: SourceMedia, request: Request<T>): Plan =>
-  TOOLS[request.tool].plan(source, request.settings);
+export const TOOLS = Object.keys(WISHES) as Tool[];
+
+/** Throws the Failure that says why the tool cannot do this. */
+export const planRequest = <T extends Tool>(
+  facts: Facts,
+  request: { tool: T; settings: SettingsOf[T] },
+): Plan => makePlan(facts, WISHES[request.tool](facts, request.settings));
+
+export type Planned = { plan: Plan; refusal: null } | { plan: null; refusal: Failure };
+
+/** For a form, which shows a refusal where it would show the estimate. */
+export function tryPlan(facts: Facts, request: ToolRequest): Planned {
+  try {
+    return { plan: planRequest(facts, request), refusal: null };
+  } catch (error) {
+    return { plan: null, refusal: asFailure(error) };
+  }
+}

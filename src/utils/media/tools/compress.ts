@@ -1,91 +1,133 @@
-import { smallestPossibleBytes, videoBitrateForEstimate } from '../plan/estimate';
-import { Failure } from '../failure';
-import type { AudioPlan, Plan, VideoPlan } from '../plan/plan';
-import { PRESET_RULES, type CompressSettings } from './presets';
-import { MAX_SAVING_PCT } from '../../text/savings';
+import * as v from 'valibot';
+import { blankBps, ceilingBps, fitSize, sourceBps, wreckedBelowBps } from '../plan/bits';
+import { MAX_FRAME_RATE } from '../plan/fit';
+import { pictureOf } from '../plan/planner';
+import { lengthMs } from '../plan/span';
+import type { PictureWish, Wish } from '../plan/wish';
 import {
   endMs,
+  pixels,
   shortSide,
-  type AudioTrack,
-  type SourceMedia,
+  whole,
+  MAX_SIDE,
+  type Facts,
   type VideoTrack,
 } from '../source/facts';
+import { SpanChoice, TrackChoice } from './settings';
 
-export const MAX_FRAME_RATE = 60;
+export const FIXED_PRESETS = ['high', 'balanced', 'max'] as const;
+export const PRESETS = [...FIXED_PRESETS, 'fit', 'custom'] as const;
+export type FixedPreset = (typeof FIXED_PRESETS)[number];
+export type Preset = (typeof PRESETS)[number];
+
+export const MIN_QUALITY_PCT = 10;
+export const MAX_QUALITY_PCT = 100;
+export const MAX_SAVING_PCT = 90;
+export const DEFAULT_LIMIT_BYTES = 20_000_000;
+export const MAX_LIMIT_BYTES = 1e12;
+
+export const CompressSchema = v.object({
+  preset: v.picklist(PRESETS),
+  /** Custom only. Null keeps the source's size. */
+  targetShortSide: v.nullable(whole(2, MAX_SIDE)),
+  /** Custom only. */
+  qualityPct: whole(MIN_QUALITY_PCT, MAX_QUALITY_PCT),
+  /** Fit only. */
+  limitBytes: whole(1, MAX_LIMIT_BYTES),
+  mute: v.boolean(),
+  track: TrackChoice,
+  span: SpanChoice,
+});
+
+export type CompressSettings = v.InferOutput<typeof CompressSchema>;
+
+export const settingsFor = (preset: Preset): CompressSettings => ({
+  preset,
+  targetShortSide: null,
+  qualityPct: 60,
+  limitBytes: DEFAULT_LIMIT_BYTES,
+  mute: false,
+  track: null,
+  span: null,
+});
+
+/** Custom's resolutions besides Original. */
+export const shortSideChoices = (sourceShortSide: number): number[] =>
+  [1080, 720, 480, 360].filter(side => side <= sourceShortSide);
 
 const MAX_AUDIO_BPS = 128_000;
-/** A track made at 128 kbps measures a little more. */
-const MAX_COPIED_AUDIO_BPS = MAX_AUDIO_BPS * 1.03;
-/** AAC overshoots a lower target than this. */
-const MIN_AUDIO_BPS_PER_CHANNEL = 12_000;
-const MAX_AAC_BITS_PER_SAMPLE = 6;
-const MAX_SAMPLE_RATE = 48_000;
-const LOWER_AAC_RATES = [8000, 11_025, 12_000, 16_000, 22_050, 24_000, 32_000, 44_100];
+const BALANCED_SHARE = 0.45;
+/** An encoding that keeps more of the source's bits than this loses more than it saves. */
+const WORTHWHILE_SHARE = 0.85;
 
-/** Keeps the shape and never enlarges. H.264 in 4:2:0 needs even sides. */
-export function fitSize(size: { width: number; height: number }, maxShortSide: number) {
-  const scale = Math.min(1, maxShortSide / shortSide(size));
-  const even = (side: number) =>
-    2 * Math.max(1, Math.min(Math.round((side * scale) / 2), Math.floor(side / 2)));
-  return { width: even(size.width), height: even(size.height) };
-}
+const RULES: Record<FixedPreset, { shortSide: number; share(sourceRate: number): number }> = {
+  high: { shortSide: Infinity, share: source => source * 0.7 },
+  balanced: { shortSide: 720, share: source => source * BALANCED_SHARE },
+  max: {
+    shortSide: 480,
+    share: source => Math.max(source * 0.15, Math.min(300_000, source * BALANCED_SHARE)),
+  },
+};
 
-function planAudio(track: AudioTrack): AudioPlan {
-  const channels = track.layout === 'ambisonic' ? 1 : Math.min(2, track.channels);
-  const sampleRate = LOWER_AAC_RATES.find(rate => rate >= track.sampleRate) ?? MAX_SAMPLE_RATE;
-  const copy =
-    track.plainAac &&
-    track.bitrateBps <= MAX_COPIED_AUDIO_BPS &&
-    channels === track.channels &&
-    sampleRate === track.sampleRate;
-  const floor = copy ? 0 : MIN_AUDIO_BPS_PER_CHANNEL * channels;
-  const ceiling = Math.min(MAX_AUDIO_BPS, MAX_AAC_BITS_PER_SAMPLE * sampleRate * channels);
-  return {
-    index: track.index,
-    copy,
-    bitrateBps: Math.round(Math.max(floor, Math.min(ceiling, track.bitrateBps))),
-    channels,
-    mixDown: track.layout === 'speakers',
-    sampleRate,
-    startMs: track.startMs,
-    endMs: endMs(track),
-  };
-}
+/** Whether the picture is already what Compress makes, so that a copy can stand in for an output. */
+export const isSendable = ({ codec, picture, frameRate, hidesFrames }: VideoTrack): boolean =>
+  codec === 'h264' &&
+  picture.pixelFormat === 'yuv420p' &&
+  picture.squarePixels &&
+  picture.scan === 'progressive' &&
+  !picture.hdr &&
+  !hidesFrames &&
+  frameRate <= MAX_FRAME_RATE + 1;
 
-function planVideo(track: VideoTrack, settings: CompressSettings): VideoPlan {
-  const rule = PRESET_RULES[settings.preset];
-  const { picture } = track;
-  const size = fitSize(picture, rule.shortSide(settings));
-  const pixelShare = (size.width * size.height) / (picture.width * picture.height);
-  // The output fills in a late start, so the source's bits are spread over that time too.
-  const sourceBps = (track.bitrateBps * track.durationMs) / endMs(track);
-  return {
-    index: track.index,
-    from: picture,
-    ...size,
-    frameRate: Math.min(MAX_FRAME_RATE, track.frameRate),
-    dropsFrames: track.frameRate > MAX_FRAME_RATE + 1,
-    bitrateBps: rule.bitrate(sourceBps, settings, pixelShare),
-    durationMs: track.durationMs,
-    endMs: endMs(track),
-    leadInMs: track.leadInMs,
-  };
-}
-
-export function planCompress(source: SourceMedia, settings: CompressSettings): Plan {
-  if (source.soundUnreadable && !settings.mute) {
-    throw new Failure('SOUND_UNREADABLE');
+function pictureWish(video: VideoTrack, settings: CompressSettings): PictureWish {
+  const { preset, span } = settings;
+  const source = sourceBps(video);
+  const mayStand = span === null && isSendable(video);
+  if (preset === 'fit') {
+    return {
+      shortSide: Infinity,
+      maxFrameRate: MAX_FRAME_RATE,
+      bitrateBps: source,
+      copy: mayStand,
+    };
   }
-  const plan: Plan = {
-    video: planVideo(source.video, settings),
-    audio: source.audio && !settings.mute ? planAudio(source.audio) : null,
-    capturedAt: source.capturedAt,
-    sourceBytes: source.sizeBytes,
+  const side =
+    preset === 'custom' ? (settings.targetShortSide ?? Infinity) : RULES[preset].shortSide;
+  const shape = {
+    ...fitSize(video.picture, side),
+    frameRate: Math.min(MAX_FRAME_RATE, video.frameRate),
   };
-  const leastBytes = Math.max(
-    (source.sizeBytes * (100 - MAX_SAVING_PCT)) / 100,
-    Math.min(source.sizeBytes, smallestPossibleBytes(plan)),
-  );
-  const bitrateBps = Math.max(1, plan.video.bitrateBps, videoBitrateForEstimate(plan, leastBytes));
-  return { ...plan, video: { ...plan.video, bitrateBps: Math.ceil(bitrateBps) } };
+  const floor = wreckedBelowBps(video, shape, span ? lengthMs(span) : endMs(video));
+  const pixelShare = pixels(shape) / pixels(video.picture);
+  const share =
+    preset === 'custom'
+      ? Math.max((source * pixelShare * settings.qualityPct) / 100, Math.min(200_000, source))
+      : Math.min(RULES[preset].share(source), ceilingBps(shape));
+  // Custom is the user's own choice. The form warns of a poor picture instead.
+  const needed = preset === 'custom' ? 0 : Math.min(floor, source * WORTHWHILE_SHARE);
+  const nothingToSave =
+    Math.max(share, needed) >= source * WORTHWHILE_SHARE && floor >= source * WORTHWHILE_SHARE;
+  return {
+    shortSide: side,
+    maxFrameRate: MAX_FRAME_RATE,
+    bitrateBps: Math.max(share, needed, blankBps(video, shape)),
+    raised: needed > share,
+    copy: mayStand && nothingToSave && side >= shortSide(video.picture),
+  };
+}
+
+export function compressWish(facts: Facts, settings: CompressSettings): Wish {
+  const { preset, span, track } = settings;
+  const picture = pictureWish(pictureOf(facts), settings);
+  // A track made at 128 kbps measures a little more. Under a limit, the planner decides.
+  const copyUpToBps = preset === 'fit' ? Number.MAX_SAFE_INTEGER : MAX_AUDIO_BPS * 1.03;
+  return {
+    container: 'mp4',
+    span,
+    picture,
+    sound: settings.mute ? null : { track, rate: { maxBps: MAX_AUDIO_BPS }, copyUpToBps },
+    ...(preset === 'fit'
+      ? { limitBytes: settings.limitBytes }
+      : { leastBytes: span ? 0 : (facts.sizeBytes * (100 - MAX_SAVING_PCT)) / 100 }),
+  };
 }

@@ -1,0 +1,92 @@
+/** How many bits a picture needs. Every figure is for H.264, in bits a second. */
+import type { VideoCodec } from '../formats';
+import { endMs, meanRate, pixels, shortSide, type Size, type VideoTrack } from '../source/facts';
+
+export interface Shape extends Size {
+  frameRate: number;
+}
+
+/** A still picture gets a keyframe this often. Each one costs as much as all that lies between. */
+export const STILL_GROUP_SECONDS = 20;
+
+/** Keeps the shape and never enlarges. 4:2:0 needs even sides. */
+export function fitSize(size: Size, maxShortSide: number): Size {
+  const scale = Math.min(1, maxShortSide / shortSide(size));
+  const even = (side: number) =>
+    2 * Math.max(1, Math.min(Math.round((side * scale) / 2), Math.floor(side / 2)));
+  return { width: even(size.width), height: even(size.height) };
+}
+
+/** The output fills in a late start, so the source's bits are spread over that time too. */
+export const sourceBps = (video: VideoTrack): number =>
+  (video.bitrateBps * video.durationMs) / endMs(video);
+
+/** Frames a second in the output, pauses included. */
+export const outputRate = (video: VideoTrack, to: Shape): number =>
+  Math.min(to.frameRate, meanRate(video));
+
+/** A larger picture holds less detail in each pixel, and a faster one less change in each frame. */
+export const workload = (video: VideoTrack, to: Shape): number =>
+  pixels(to) ** 0.75 * (outputRate(video, to) / 30) ** 0.6;
+
+/** The share of the source's bits that the same quality takes in another shape. */
+export const shareKept = (video: VideoTrack, to: Shape): number =>
+  workload(video, to) / workload(video, { ...video.picture, frameRate: video.frameRate });
+
+const changeBps = (video: VideoTrack) => video.bitrateBps * (1 - video.keyframeShare);
+
+/** A slide or a page: a second of change takes a small part of what the picture itself does. */
+export const isStill = (video: VideoTrack): boolean =>
+  changeBps(video) < video.keyframeBytes * 8 * 0.15;
+
+/** Some stretches need far more bits than others, as in most screen recordings. */
+export const isUneven = (video: VideoTrack): boolean =>
+  isStill(video) || video.hasPauses || video.quietShare >= 0.2;
+
+/** What frames take in which nothing happens. */
+export const blankBps = (video: VideoTrack, to: Shape): number =>
+  outputRate(video, to) * 8 * (16 + pixels(to) / 40_000);
+
+/** A still picture at the source's sharpness, with rare keyframes. */
+export function stillBps(video: VideoTrack, to: Shape, lengthMs: number): number {
+  const seconds = Math.max(0.001, lengthMs / 1000);
+  const keyframes = Math.ceil(seconds / STILL_GROUP_SECONDS);
+  const keyframeBits = video.keyframeBytes * 8 * (pixels(to) / pixels(video.picture)) ** 0.75;
+  return (keyframes * keyframeBits) / seconds + changeBps(video) * shareKept(video, to);
+}
+
+/** Below this, ordinary footage breaks into blocks and text smears: 200 kbps at 480p, 360 at 720p. */
+export const wreckedBelowBps = (video: VideoTrack, to: Shape, lengthMs: number): number =>
+  blankBps(video, to) + (isStill(video) ? stillBps(video, to, lengthMs) : 12 * workload(video, to));
+
+/** More than this buys nothing that can be seen. */
+export const ceilingBps = (to: Shape): number => pixels(to) * (to.frameRate > 31 ? 13.5 : 9);
+
+/** What the source's codec takes for a picture, beside H.264. Older ones count as 1: a rate is never lowered. */
+const READ_COST: Partial<Record<string, number>> = {
+  av1: 0.55,
+  hevc: 0.65,
+  vp9: 0.7,
+  mpeg4: 2,
+  mpeg2video: 2,
+  mpeg1video: 2,
+  mjpeg: 2,
+};
+
+/** What our quick encoders take, beside H.264. */
+const WRITE_COST: Record<VideoCodec, number> = { h264: 1, vp9: 1, mpeg4: 2 };
+
+/** The source's bitrate, raised where `codec` needs more for the same picture. */
+export const equalBps = (video: VideoTrack, codec: VideoCodec): number =>
+  sourceBps(video) *
+  (video.codec === codec ? 1 : Math.max(1, WRITE_COST[codec] / (READ_COST[video.codec] ?? 1)));
+
+/** For a picture that should look like its source. Editing codecs hold far more bits than that takes. */
+export function faithfulBps(video: VideoTrack, codec: VideoCodec, lengthMs: number): number {
+  const same = { ...video.picture, frameRate: video.frameRate };
+  const equal = equalBps(video, codec);
+  // A second encoding of a starved picture loses as much again, unless it is given more.
+  const floor = Math.min(3 * equal, 2 * wreckedBelowBps(video, same, lengthMs) * WRITE_COST[codec]);
+  const lossless = 2 * pixels(same) * Math.max(30, outputRate(video, same));
+  return Math.max(Math.min(equal, lossless), floor, 2 * blankBps(video, same));
+}

@@ -1,0 +1,81 @@
+/** The choice of picture for a size. */
+import { pixels, shortSide, type VideoTrack } from '../source/facts';
+import {
+  blankBps,
+  ceilingBps,
+  equalBps,
+  fitSize,
+  isStill,
+  shareKept,
+  stillBps,
+  workload,
+  type Shape,
+} from './bits';
+import { videoBpsForEstimate } from './estimate';
+import { pictureMs, type Plan, type VideoPlan } from './plan';
+
+/** The estimate aims this near the limit. The rest is for an encoder that lands a little over. */
+export const FIT_AIM = 0.98;
+export const MAX_FRAME_RATE = 60;
+
+const SIDES = [2160, 1440, 1080, 900, 720, 540, 480, 360, 270, 240, 180, 144];
+const FULL_HD_PIXELS = 1920 * 1080;
+
+/** A screen recording, in which reading matters more than motion. */
+const isScreen = (video: VideoTrack) =>
+  isStill(video) || video.hasPauses || video.quietShare >= 0.5;
+
+/** Whole parts of the source's rate, so that motion stays even. */
+function frameRates(video: VideoTrack, side: number): number[] {
+  const within = (most: number) => video.frameRate / Math.ceil(video.frameRate / (most + 1));
+  const smooth = side >= Math.min(720, shortSide(video.picture)) ? [MAX_FRAME_RATE] : [];
+  const slow = isScreen(video) ? [15, 10, 5] : side <= 240 ? [15] : [];
+  return [...new Set([...smooth, 30, ...slow].map(within))];
+}
+
+/** Every shape that a video may take, from the best down. No later one has more pixels. */
+export function ladder(video: VideoTrack): Shape[] {
+  const own = shortSide(video.picture);
+  return [own, ...SIDES.filter(side => side < own * 0.95)].flatMap(side =>
+    frameRates(video, side).map(frameRate => ({ ...fitSize(video.picture, side), frameRate })),
+  );
+}
+
+/** Below this, the next shape down looks better: 270 kbps at 360p, 770 at 720p and 1400 at 1080p. */
+function needBps(video: VideoTrack, to: Shape, lengthMs: number): number {
+  // A phone shows little of what lies beyond 1080p, so that has to be cheap to be worth it.
+  const beyond = Math.max(1, pixels(to) / FULL_HD_PIXELS) ** 0.55;
+  const easy = 0.5 * equalBps(video, 'h264') * shareKept(video, to);
+  const need = isStill(video)
+    ? 0.5 * stillBps(video, to, lengthMs)
+    : 26 * workload(video, to) * beyond;
+  return blankBps(video, to) + Math.min(need, easy);
+}
+
+/** The plan in `shape`, with all the bits that `bytes` leaves for the picture and it can use. */
+export function inShape(plan: Plan, video: VideoPlan, shape: Shape, bytes: number): Plan {
+  const at = (bitrateBps: number): Plan => ({
+    ...plan,
+    video: { ...video, mayCopy: false, to: { ...video.to, ...shape, bitrateBps } },
+  });
+  const useful = Math.min(
+    ceilingBps(shape),
+    equalBps(video.from, 'h264') + blankBps(video.from, shape),
+  );
+  return at(Math.max(0, Math.floor(Math.min(useful, videoBpsForEstimate(at(0), bytes)))));
+}
+
+/** The best picture within `bytes`, or null if not even the least can be watched. */
+export function bestWithin(plan: Plan, video: VideoPlan, bytes: number): Plan | null {
+  const shapes = ladder(video.from);
+  const best = shapes.find((shape, i) => {
+    const spareBps = videoBpsForEstimate(inShape(plan, video, shape, bytes), bytes);
+    const leeway = i === shapes.length - 1 ? 0.6 : 1;
+    return spareBps >= needBps(video.from, shape, pictureMs(plan)) * leeway;
+  });
+  return best ? inShape(plan, video, best, bytes) : null;
+}
+
+/** Sound takes an eighth of the bits, within what speech needs and what music does. */
+export const soundBpsWithin = (limitBytes: number, lengthMs: number): number =>
+  Math.max(24_000, Math.min(128_000, (limitBytes * 1000) / lengthMs));

@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import type { Wish } from '../plan/wish';
+import type { Facts } from '../source/facts';
+import { SpanChoice, TrackChoice } from './settings';
+
+export const MP3_BITRATES_KBPS = [128, 192, 320] as const;
+export const DEFAULT_MP3_KBPS = 192;
+
+export const AudioSchema = v.object({
+  bitrateKbps: v.picklist(MP3_BITRATES_KBPS),
+  track: TrackChoice,
+  span: SpanChoice,
+});
+
+export type AudioSettings = v.InferOutput<typeof AudioSchema>;
+
+export const audioWish = (_: Facts, { bitrateKbps, track, span }: AudioSettings): Wish => ({
+  container: 'mp3',
+  span,
+  picture: null,
+  // Only encoding is sure to give a constant rate, and the video's length.
+  sound: { track, rate: { exactBps: bitrateKbps * 1000 }, copyUpToBps: -1 },
+});
