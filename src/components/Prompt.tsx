@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { ActionButton, type Action } from './ActionButton';
+import { useTapGuard } from './TapGuard';
 import { CORNER, useColours } from './theme';
 import { Words } from './Words';
 
@@ -21,6 +22,11 @@ interface Props {
 export function Prompt(props: Props) {
   const { title, text, actions, dismissLabel = 'Cancel', onClose, forTyping, children } = props;
   const { elevation } = useColours();
+  const guard = useTapGuard();
+  useLayoutEffect(() => {
+    guard();
+    return guard;
+  }, [guard]);
   return (
     <Portal>
       <Modal

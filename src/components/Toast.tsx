@@ -1,13 +1,30 @@
-import { Portal, Snackbar } from 'react-native-paper';
+import { createContext, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, useColours } from './theme';
+import { Words } from './Words';
 
-export function Toast({ text, onDismiss }: { text: string | null; onDismiss(): void }) {
+export const ToastText = createContext<string | null>(null);
+
+/** A passing sentence. Each screen makes room for it, so it covers nothing. */
+export function Toast() {
+  const text = useContext(ToastText);
+  const { inverseSurface, inverseOnSurface } = useColours();
   return (
     text !== null && (
-      <Portal>
-        <Snackbar key={text} visible onDismiss={onDismiss}>
+      <View
+        accessible
+        role="status"
+        aria-live="polite"
+        style={[styles.toast, { backgroundColor: inverseSurface }]}
+      >
+        <Words kind="small" style={{ color: inverseOnSurface }}>
           {text}
-        </Snackbar>
-      </Portal>
+        </Words>
+      </View>
     )
   );
 }
+
+const styles = StyleSheet.create({
+  toast: { marginHorizontal: 16, marginVertical: 8, padding: 12, borderRadius: CORNER },
+});

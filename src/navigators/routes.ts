@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { Request } from '../utils/media/tools/catalogue';
+import type { Tool } from '../utils/media/tools/catalogue';
 
 export type TabRoutes = {
   Home: undefined;
@@ -11,9 +11,11 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  CompressSettings: undefined;
-  Processing: { request: Request };
+  Tool: { tool: Tool };
+  Processing: undefined;
+  Summary: undefined;
   Result: { jobId: string };
+  Compare: { jobId: string };
 };
 
 export type StackProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

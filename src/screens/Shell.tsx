@@ -2,10 +2,12 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useColours } from '../components/theme';
-import { Toast } from '../components/Toast';
+import { ToastText } from '../components/Toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { messageDismissed } from '../store/message';
 import { refreshOutputs } from '../store/outputs';
+
+const TOAST_MS = 6000;
 
 /** Around every screen: waits for the stored state, and shows passing messages. */
 export function Shell({ children }: { children: ReactNode }) {
@@ -24,10 +26,18 @@ export function Shell({ children }: { children: ReactNode }) {
     return () => watch.remove();
   }, [dispatch]);
 
+  useEffect(() => {
+    if (message !== null) {
+      const timer = setTimeout(() => dispatch(messageDismissed()), TOAST_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [dispatch, message]);
+
   return (
     <View style={[styles.fill, { backgroundColor: background }]}>
-      {launched ? children : <ActivityIndicator aria-label="Loading" style={styles.fill} />}
-      <Toast text={message} onDismiss={() => dispatch(messageDismissed())} />
+      <ToastText value={message}>
+        {launched ? children : <ActivityIndicator aria-label="Loading" style={styles.fill} />}
+      </ToastText>
     </View>
   );
 }

@@ -2,8 +2,11 @@ import { chromium } from 'playwright-core';
 
 export const launchBrowser = () => chromium.launch({ executablePath: process.env.CHROMIUM });
 
-/** Opens the app at phone size. `problems` gathers page errors, and requests that leave the host. */
-export async function openApp(browser, host, options = {}) {
+/**
+ * Opens the app at phone size. `problems` gathers page errors, and requests that leave the host.
+ * `insets` are a phone's safe areas, and the other options are Playwright's.
+ */
+export async function openApp(browser, host, { insets, ...options } = {}) {
   const context = await browser.newContext({ viewport: { width: 390, height: 844 }, ...options });
   context.setDefaultTimeout(90_000);
   const page = await context.newPage();
@@ -31,25 +34,41 @@ export async function openApp(browser, host, options = {}) {
     text: text => inView(page.getByText(text).filter({ visible: true })),
     label: label => inView(page.getByLabel(label)),
     button: name => page.getByRole('button', { name, exact: true }),
-    tap: (name, role = 'button') =>
-      page
-        .getByRole(role, { name, exact: role === 'button' })
-        .first()
-        .click(),
-    tab: name => page.getByRole('tab', { name }).click(),
-    heading: name => page.getByRole('heading', { name, exact: true }).waitFor(),
-    async pick(file) {
-      const chooser = page.waitForEvent('filechooser');
-      await app.tap(/Choose a video/);
-      await (await chooser).setFiles(file);
+    /** Waits out the moment in which a new screen or prompt takes no taps. */
+    settled: () => page.waitForFunction(() => !document.querySelector('[data-testid=tap-guard]')),
+    async tap(name, role = 'button') {
+      const target = page.getByRole(role, { name, exact: role === 'button' }).first();
+      await target.waitFor();
+      await app.settled();
+      await target.click();
     },
-    async start(file, preset) {
-      await app.pick(file);
-      await app.heading('Compress');
-      if (preset) {
-        await app.tap(preset, 'radio');
+    tab: name => app.tap(name, 'tab'),
+    heading: name => page.getByRole('heading', { name, exact: true }).waitFor(),
+    /** Chooses one file or several through a tool's tile on Home. `tool` is the tile's label. */
+    async pick(files, tool = 'Compress') {
+      const chooser = page.waitForEvent('filechooser');
+      await app.tap(new RegExp(`^${tool}\\. `));
+      await (await chooser).setFiles(files);
+    },
+    /** Picks, and waits until the tool's form takes taps. */
+    async form(files, tool = 'Compress') {
+      await app.pick(files, tool);
+      await app.heading(tool);
+      await app.settled();
+    },
+    /** Picks, taps the radio button `choice` if there is one, and starts the job. */
+    async start(files, choice, tool = 'Compress') {
+      await app.form(files, tool);
+      if (choice) {
+        await app.tap(choice, 'radio');
       }
-      await app.tap('Compress');
+      await app.tap(new RegExp(`^${tool}( \\d+ videos?)?$`));
+    },
+    /** Changes the size of the screen, and its safe areas. */
+    async resize(viewport, areas) {
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: areas });
+      await page.setViewportSize(viewport);
     },
     async compress(file, preset) {
       await app.start(file, preset);
@@ -67,6 +86,9 @@ export async function openApp(browser, host, options = {}) {
     },
     close: () => context.close(),
   };
+  if (insets) {
+    await app.resize(page.viewportSize(), insets);
+  }
   await page.goto(host.url);
   await app.heading('Video Compressor');
   return app;

@@ -1,0 +1,100 @@
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { Glyph } from './Glyph';
+import { CORNER, useColours } from './theme';
+
+/** The content's own padding, which is not worth scrolling to. */
+const END_PADDING = 16;
+/** Under a field, for the line that says what is wrong with it. */
+const FIELD_CLEARANCE = 48;
+
+type Field = ComponentRef<typeof TextInput>;
+
+/** Buttons take the focus too, and must not move while they are pressed. */
+const isField = (target: unknown): target is Field => 'isFocused' in Object(target);
+
+interface Props {
+  /** Scrolls to the end when the content grows, to show controls that have just appeared. */
+  followEnd?: boolean;
+  children: ReactNode;
+}
+
+/** A screen's content. It marks where there is more, and keeps the field being typed in in view. */
+export function Scroller({ followEnd, children }: Props) {
+  const { inverseSurface, inverseOnSurface } = useColours();
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const field = useRef<Field | null>(null);
+  const extent = useRef({ offset: 0, shown: 0, whole: 0 });
+  const [more, setMore] = useState(false);
+
+  function note(change: Partial<typeof extent.current>) {
+    const { offset, shown, whole } = Object.assign(extent.current, change);
+    setMore(shown > 0 && whole - offset - shown > END_PADDING + 1);
+  }
+
+  function showField() {
+    field.current?.measureInWindow((_x, top, _width, height) =>
+      frame.current?.measureInWindow((_left, frameTop, _across, frameHeight) => {
+        const hidden = top + height + FIELD_CLEARANCE - (frameTop + frameHeight);
+        if (hidden > 0) {
+          const y = extent.current.offset + Math.min(hidden, top - frameTop);
+          scroller.current?.scrollTo({ y, animated: false });
+        }
+      }),
+    );
+  }
+
+  return (
+    <View
+      ref={frame}
+      onFocus={({ target }) => {
+        field.current = isField(target) ? target : null;
+        showField();
+      }}
+      onBlur={() => (field.current = null)}
+      onLayout={({ nativeEvent }) => {
+        note({ shown: nativeEvent.layout.height });
+        showField();
+      }}
+      style={styles.fill}
+    >
+      <ScrollView
+        ref={scroller}
+        testID="content"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y })}
+        onContentSizeChange={(_, whole) => {
+          note({ whole });
+          if (followEnd) {
+            scroller.current?.scrollToEnd();
+          }
+        }}
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {more && (
+        <View testID="more-below" style={[styles.more, { backgroundColor: inverseSurface }]}>
+          <Glyph name="chevron-down" colour={inverseOnSurface} size={18} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: 16, paddingHorizontal: 16, paddingBottom: END_PADDING },
+  more: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    paddingHorizontal: 14,
+    borderTopLeftRadius: CORNER,
+    borderTopRightRadius: CORNER,
+    pointerEvents: 'none',
+  },
+});
