@@ -1,14 +1,11 @@
 import { readdirSync, statSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename } from 'node:path';
 import express, { Router } from 'express';
 import * as v from 'valibot';
 import { freeBytes } from '../disk';
-import { folders, makeFolders } from './folders';
+import { folders, makeFolders, outputPath, thumbnailPath } from './folders';
 import { Id, OutputName } from './schemas';
-
-export const outputPath = (name: unknown) => join(folders.outputs, v.parse(OutputName, name));
-export const thumbnailPath = (id: unknown) => join(folders.thumbnails, `${v.parse(Id, id)}.jpg`);
 
 export const fileRoutes = Router()
   .post('/folders', async (_request, response) => {
@@ -22,6 +19,11 @@ export const fileRoutes = Router()
     await makeFolders();
     const names = readdirSync(folders.outputs).filter(name => v.is(OutputName, name));
     response.json(Object.fromEntries(names.map(name => [name, statSync(outputPath(name)).size])));
+  })
+  .get('/thumbnails', async (_request, response) => {
+    await makeFolders();
+    const ids = readdirSync(folders.thumbnails).map(name => basename(name, '.jpg'));
+    response.json(ids.filter(id => v.is(Id, id)));
   })
   .delete('/outputs/:name', async (request, response) => {
     await rm(outputPath(request.params.name), { force: true });

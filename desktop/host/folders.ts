@@ -1,6 +1,8 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
+import * as v from 'valibot';
+import { Id, OutputName } from './schemas';
 
 const root = resolve(process.env.VIDEO_COMPRESSOR_DATA || join(homedir(), '.video-compressor'));
 
@@ -9,9 +11,12 @@ export const folders = {
   outputs: join(root, 'outputs'),
   thumbnails: join(root, 'thumbnails'),
   store: join(root, 'store'),
-  /** Copies of picked videos, and files still being written. */
+  /** Files that are still being written. */
   scratch: join(root, '.scratch'),
 };
+
+export const outputPath = (name: unknown) => join(folders.outputs, v.parse(OutputName, name));
+export const thumbnailPath = (id: unknown) => join(folders.thumbnails, `${v.parse(Id, id)}.jpg`);
 
 export const clearScratch = () => rm(folders.scratch, { recursive: true, force: true });
 

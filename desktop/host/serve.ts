@@ -1,17 +1,18 @@
 import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import express, { type ErrorRequestHandler } from 'express';
 import { isValiError } from 'valibot';
 import { asFailure } from '../../src/utils/media/failure';
+import type { Workshop } from '../../src/utils/media/job/workshop';
 import { createWorkshop } from '../workshop';
-import { copyRoutes } from './copyRoutes';
+import { callRoutes } from './callRoutes';
 import { fileRoutes } from './fileRoutes';
 import { clearScratch, folders, makeFolders } from './folders';
 import { ownPagesOnly } from './guard';
-import { jobRoutes } from './jobRoutes';
+import { lockFolder } from './lock';
 import { storeRoutes } from './storeRoutes';
-import { tether } from './tether';
 
 const DEFAULT_PORT = 4747;
 /** The build puts the pages beside this module. */
@@ -22,34 +23,39 @@ const answerWithFailure: ErrorRequestHandler = (error: { status?: number }, _, r
   response.status(status).json({ failure: asFailure(error).code });
 };
 
-/** Serves the app on loopback until `stop` aborts. */
-export async function serve(ffmpegFolder: string, stop: AbortSignal): Promise<void> {
-  const stopped = once(stop, 'abort');
-  const workshop = createWorkshop(ffmpegFolder, tether);
+async function listen(workshop: Workshop, stopped: Promise<unknown>): Promise<void> {
   const port = Number(process.env.VIDEO_COMPRESSOR_PORT || DEFAULT_PORT);
+  const calls = callRoutes(workshop);
   const server = express()
     .use(ownPagesOnly)
-    .use('/api/copies', copyRoutes(workshop, stop))
-    .use('/api/jobs', jobRoutes(workshop, stop))
+    .use('/api/calls', calls.router)
     .use('/api/store', storeRoutes)
     .use('/api', fileRoutes)
     .use(express.static(PAGES))
     .use(answerWithFailure)
     .listen(port, '127.0.0.1');
-  // Copying a long video from a slow drive can take longer than Node's five minutes.
-  server.requestTimeout = 0;
   await once(server, 'listening').catch((error: Error) => {
     throw new Error(`Can't listen on port ${port}: set VIDEO_COMPRESSOR_PORT. ${error.message}`);
   });
+  console.log(`Open http://127.0.0.1:${(server.address() as AddressInfo).port}/ in a browser.`);
+  console.log(`Files are kept in ${folders.root}. Ctrl-C stops.`);
+  await stopped;
+  // A call is cancelled when its connection closes.
+  server.close().closeAllConnections();
+  await calls.allEnded();
+}
+
+/** Serves the app on loopback until `stop` aborts. */
+export async function serve(ffmpegFolder: string, stop: AbortSignal): Promise<void> {
+  const stopped = once(stop, 'abort');
+  await mkdir(folders.root, { recursive: true, mode: 0o700 });
+  const unlock = await lockFolder(folders.root);
   try {
-    // Only now, so that a second start cannot clear a running host's files.
     await clearScratch();
     await makeFolders();
-    console.log(`Open http://127.0.0.1:${(server.address() as AddressInfo).port}/ in a browser.`);
-    console.log(`Files are kept in ${folders.root}. Ctrl-C stops.`);
-    await stopped;
+    await listen(createWorkshop(ffmpegFolder), stopped);
+    await clearScratch();
   } finally {
-    server.close().closeAllConnections();
+    unlock();
   }
-  await clearScratch();
 }

@@ -8,6 +8,7 @@ export const files: Files = {
   outputUrl,
   thumbnailUrl,
   listOutputs: async () => (await callHost('GET', hostUrl('outputs'))).json(),
+  listThumbnails: async () => (await callHost('GET', hostUrl('thumbnails'))).json(),
   freeBytes: async () => (await callHost('GET', hostUrl('free'))).json(),
   async removeOutput(name) {
     await callHost('DELETE', outputUrl(name));

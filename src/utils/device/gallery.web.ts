@@ -1,8 +1,13 @@
+import { FORMATS } from '../media/formats';
 import { share } from './share.web';
 import type { Gallery } from './types';
 
-/** A computer's gallery is its downloads folder, which needs no permission and has no settings. */
+const download = (outputName: string) => share([outputName]).then(() => 'saved' as const);
+
+/** A computer saves to its downloads folder, which needs no permission and has no settings. */
 export const gallery: Gallery = {
-  save: outputName => share(outputName).then(() => 'saved'),
+  takes: container => FORMATS[container].writes.video !== null,
+  save: download,
+  saveToFiles: download,
   openSettings: async () => {},
 };

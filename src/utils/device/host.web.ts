@@ -8,13 +8,13 @@ export const jsonBody = (value: unknown): RequestInit => ({
   body: JSON.stringify(value),
 });
 
-export const failureFrom = (code: unknown): Failure =>
+const failureFrom = (code: unknown): Failure =>
   new Failure(FAILURE_CODES.find(known => known === code) ?? 'UNEXPECTED');
 
 /** Calls the desktop host. Rejects with the host's own Failure, or because it is not there. */
 export async function callHost(method: string, url: string, init?: RequestInit): Promise<Response> {
   const response = await fetch(url, { method, ...init }).catch((error: unknown) => {
-    throw new Failure(init?.signal?.aborted ? 'CANCELLED' : 'ENGINE_UNAVAILABLE', String(error));
+    throw new Failure('ENGINE_UNAVAILABLE', String(error));
   });
   if (!response.ok) {
     const answer: { failure?: string } = await response.json().catch(() => ({}));

@@ -1,69 +1,22 @@
-import { asFailure, Failure } from '../media/failure';
-import { callHost, failureFrom, hostUrl, jsonBody } from './host.web';
-import { fileOf } from './picker.web';
-import type { Media } from './types';
-import { spansToProbe, upload } from './upload.web';
+import { FORMATS } from '../media/formats';
+import { call } from './call.web';
+import { mediaOver } from './mediaOver';
+import type { Loan } from './types';
 
-interface JobLine {
-  fraction?: number;
-  sizeBytes?: number;
-  failure?: string;
+async function loanOf(mime: string, base64: Promise<string>): Promise<Loan> {
+  const decoded = await fetch(`data:${mime};base64,${await base64}`);
+  const url = URL.createObjectURL(await decoded.blob());
+  return { url, release: () => URL.revokeObjectURL(url) };
 }
 
-async function follow(job: Response, onProgress: (fraction: number) => void) {
-  const reader = job.body?.pipeThrough(new TextDecoderStream()).getReader();
-  let rest = '';
-  for (;;) {
-    const chunk = await reader?.read().catch(() => undefined);
-    if (!chunk?.value) {
-      throw new Failure('ENGINE_UNAVAILABLE');
-    }
-    const lines = (rest + chunk.value).split('\n');
-    rest = lines.pop() ?? '';
-    for (const { fraction, sizeBytes, failure } of lines.map((line): JobLine => JSON.parse(line))) {
-      if (sizeBytes !== undefined) {
-        return { sizeBytes };
-      }
-      if (fraction === undefined) {
-        throw failureFrom(failure);
-      }
-      onProgress(fraction);
-    }
-  }
-}
-
-let posterUrl = '';
-
-export const media: Media = {
-  async inspect(video) {
-    const file = fileOf(video);
-    await upload(video.uri, file, await spansToProbe(file));
-    return (await callHost('POST', hostUrl('copies', video.uri, 'facts'))).json();
-  },
-
-  async poster(video) {
-    const poster = await callHost('POST', hostUrl('copies', video.uri, 'poster'));
-    URL.revokeObjectURL(posterUrl);
-    posterUrl = URL.createObjectURL(await poster.blob());
-    return posterUrl;
-  },
-
-  async encode({ jobId, video, plan, outputName }, onProgress, signal) {
-    const file = fileOf(video);
-    const jobUrl = hostUrl('jobs', jobId);
-    try {
-      await upload(jobId, file, [[0, file.size]], signal);
-      const job = await callHost('PUT', jobUrl, jsonBody({ outputName, plan }));
-      // The answer stays open, so that it ends only when FFmpeg has exited and its files are gone.
-      const cancel = () => Promise.allSettled([callHost('DELETE', jobUrl)]);
-      signal.addEventListener('abort', cancel);
-      if (signal.aborted) {
-        await cancel();
-      }
-      return await follow(job, onProgress);
-    } catch (error) {
-      await Promise.allSettled([callHost('DELETE', hostUrl('copies', jobId))]);
-      throw asFailure(error);
-    }
-  },
-};
+export const media = mediaOver({
+  inspect: (file, signal) => call(file, { name: 'inspect' }, signal),
+  keyframes: (video, source, nearMs, signal) =>
+    call(video, { name: 'keyframes', source, nearMs }, signal),
+  frame: (file, source, { atMs, shortSide, exact }, signal) =>
+    loanOf('image/jpeg', call(file, { name: 'frame', source, atMs, shortSide, exact }, signal)),
+  preview: (file, source, startMs, signal) =>
+    loanOf(FORMATS.mp4.mime, call(file, { name: 'preview', source, startMs }, signal)),
+  produce: ({ video, plan, jobId, outputName }, onProgress, signal) =>
+    call(video, { name: 'produce', plan, jobId, outputName }, signal, onProgress),
+});

@@ -1,42 +1,83 @@
 import { Failure } from '../media/failure';
 import type { PickedVideo, Picker } from './types';
 
-const picked = new Map<string, File>();
+const held = new Map<string, File>();
 
-export function fileOf(video: PickedVideo): File {
-  const file = picked.get(video.uri);
+/** A browser reads a file only for as long as it stays where and as it was when it was picked. */
+export const faultOf = (file: File): Promise<Failure | undefined> =>
+  file
+    .slice(0, 1)
+    .arrayBuffer()
+    .then(
+      () => undefined,
+      (error: Error) =>
+        new Failure(
+          error.name === 'NotFoundError' ? 'SOURCE_GONE' : 'SOURCE_CHANGED',
+          error.message,
+        ),
+    );
+
+export async function fileOf(video: PickedVideo): Promise<File> {
+  const file = held.get(video.uri);
   if (!file) {
-    throw new Failure('UNREADABLE');
+    throw new Failure('SOURCE_GONE');
+  }
+  const fault = await faultOf(file);
+  if (fault) {
+    throw fault;
   }
   return file;
 }
 
+function hold(file: File): PickedVideo {
+  const uri = crypto.randomUUID();
+  held.set(uri, file);
+  // The browser notes a file's size and date when they are first asked for, which a slice does.
+  const previewUrl = URL.createObjectURL(file.slice(0, file.size, file.type));
+  return { uri, previewUrl, name: file.name };
+}
+
 /** No filter by type: a video's name may have any ending, or none. */
-const chooseFile = () =>
-  new Promise<File | undefined>(resolve => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+const chooseFiles = (multiple: boolean) =>
+  new Promise<File[]>(resolve => {
+    const input = document.createElement('input');
+    Object.assign(input, { type: 'file', hidden: true, multiple });
     input.onchange = input.oncancel = () => {
       input.remove();
-      resolve(input.files?.[0]);
+      resolve(Array.from(input.files ?? []));
     };
     document.body.append(input);
     input.click();
   });
 
+/** Left to itself, the browser would open a dropped file in the app's place. */
+function takesFiles(event: DragEvent): boolean {
+  const hasFiles = event.dataTransfer?.types.includes('Files') ?? false;
+  if (hasFiles) {
+    event.preventDefault();
+  }
+  return hasFiles;
+}
+
 export const picker: Picker = {
   origins: ['files'],
-  async pick(_origin, onChosen) {
-    const file = await chooseFile();
-    if (!file) {
-      return null;
+  async pick({ several }, onChosen) {
+    const files = await chooseFiles(several);
+    if (files.length > 0) {
+      onChosen();
     }
-    onChosen();
-    const uri = crypto.randomUUID();
-    picked.set(uri, file);
-    return { uri, previewUrl: URL.createObjectURL(file), name: file.name };
+    return files.map(hold);
+  },
+  onShared(listener) {
+    addEventListener('dragover', takesFiles);
+    addEventListener('drop', event => {
+      if (takesFiles(event)) {
+        listener(Array.from(event.dataTransfer?.files ?? [], hold));
+      }
+    });
   },
   async release(video) {
-    picked.delete(video.uri);
+    held.delete(video.uri);
     URL.revokeObjectURL(video.previewUrl);
   },
 };

@@ -1,4 +1,4 @@
-import type { Presence } from './types';
+import type { Activity, Presence } from './types';
 
 const title = document.title;
 let wakeLock: Promise<WakeLockSentinel | null> | undefined;
@@ -6,15 +6,18 @@ let wakeLock: Promise<WakeLockSentinel | null> | undefined;
 /** Leaving the page ends the job, so the browser asks first. */
 const askBeforeLeaving = (event: Event) => event.preventDefault();
 
+function show(activity: Activity): void {
+  document.title = `${activity.percent}% · ${activity.title} · ${title}`;
+}
+
 /** The tab's title stands in for notifications. */
 export const presence: Presence = {
-  begin() {
+  begin(activity) {
+    show(activity);
     addEventListener('beforeunload', askBeforeLeaving);
     wakeLock = navigator.wakeLock.request().catch(() => null);
   },
-  progress(percent) {
-    document.title = `${percent}% · ${title}`;
-  },
+  progress: show,
   async end() {
     removeEventListener('beforeunload', askBeforeLeaving);
     document.title = title;

@@ -146,3 +146,11 @@ export interface Device {
   share(outputNames: string[]): Promise<void>;
   presence: Presence;
 }
+
+/** One line of the desktop host's answer to a call. A result or a failure is the last. */
+export type HostLine =
+  /** Asks for these bytes of the picked file. */
+  | { send: [start: number, end: number] }
+  | { progress: Progress }
+  | { result: unknown }
+  | { failure: FailureCode };
