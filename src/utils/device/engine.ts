@@ -1,7 +1,7 @@
 import { exists } from '@dr.pogodin/react-native-fs';
 import type { Engine, Exit, Session } from '../media/job/workshop';
 import { Failure } from '../media/failure';
-import { loadKit, type Kit, type KitSession } from './ffmpegKit';
+import { withKit, type Kit, type KitSession } from './ffmpegKit';
 import { remove, scratchPath } from './folders';
 import { latch } from './latch';
 import { readLines } from './lines';
@@ -22,7 +22,7 @@ async function addressOf(kit: Kit, input: string): Promise<string> {
   try {
     return await kit.FFmpegKitConfig.getSafParameterForRead(input);
   } catch (error) {
-    throw new Failure('UNREADABLE', String(error));
+    throw new Failure('SOURCE_GONE', String(error));
   }
 }
 
@@ -45,33 +45,26 @@ function start(input: string, launch: Launch): Session {
   const cancellation = latch();
   let cancelled = false;
 
-  async function execute(): Promise<Exit> {
-    const kit = await loadKit();
+  async function execute(kit: Kit): Promise<Exit> {
     const inputUrl = await addressOf(kit, input);
     if (cancelled) {
       return CANCELLED;
     }
     const completion = latch();
     const session = await launch(kit, inputUrl, completion.open);
-    try {
-      await Promise.race([completion.opened, cancellation.opened]);
-      if (cancelled) {
-        await stop(kit, session, completion.opened);
-        return CANCELLED;
-      }
-      return {
-        code: (await session.getReturnCode())?.getValue() ?? 1,
-        log: (await session.getAllLogsAsString()).slice(-LOG_TAIL),
-      };
-    } finally {
-      // FFmpegKitNext keeps the whole log and statistics of its last ten sessions, and an eleventh
-      // pushes out the oldest even if it is running, whose end is then never reported.
-      await kit.FFmpegKitConfig.deleteSession(session.getSessionId());
+    await Promise.race([completion.opened, cancellation.opened]);
+    if (cancelled) {
+      await stop(kit, session, completion.opened);
+      return CANCELLED;
     }
+    return {
+      code: (await session.getReturnCode())?.getValue() ?? 1,
+      log: (await session.getAllLogsAsString()).slice(-LOG_TAIL),
+    };
   }
 
   return {
-    exit: execute(),
+    exit: withKit(execute),
     cancel() {
       cancelled = true;
       cancellation.open();

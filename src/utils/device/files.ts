@@ -1,7 +1,11 @@
-import { getFSInfo, mkdir, readDir, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { getFSInfo, readDir } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
+import { releaseAccessOf } from './access';
 import {
+  clearPhotosCopies,
   fileUrl,
+  makeFolder,
+  makeFolders,
   outputPath,
   OUTPUTS,
   remove,
@@ -12,19 +16,24 @@ import {
 } from './folders';
 import type { Files } from './types';
 
-async function findLeftovers(): Promise<string[]> {
+/** What cannot be removed now waits for the next launch, and must not stop this one. */
+async function sweep(): Promise<void> {
   const earlierRuns = (await readDir(RUNS)).filter(({ name }) => name !== THIS_RUN);
-  // A pick from Photos passes through here, and stays if the app is closed at that moment.
-  const copies =
+  await Promise.allSettled(
     Platform.OS === 'ios'
-      ? (await readDir(TemporaryDirectoryPath)).filter(entry => entry.isFile())
-      : [];
-  return [...earlierRuns, ...copies].map(({ path }) => path);
+      ? [clearPhotosCopies()]
+      : earlierRuns.map(({ path }) => releaseAccessOf(path)),
+  );
+  await Promise.allSettled(earlierRuns.map(({ path }) => remove(path)));
 }
 
 export const files: Files = {
   async listOutputs() {
     return Object.fromEntries((await readDir(OUTPUTS)).map(({ name, size }) => [name, size]));
+  },
+
+  async listThumbnails() {
+    return (await readDir(THUMBNAILS)).map(({ name }) => name.replace(/\.jpg$/, ''));
   },
 
   outputUrl: name => fileUrl(outputPath(name)),
@@ -38,11 +47,8 @@ export const files: Files = {
 
   async prepare() {
     // The sweep comes before any other folder is made: on a full disk, it is what makes the room.
-    await mkdir(RUNS, { NSURLIsExcludedFromBackupKey: true });
-    // What cannot be removed now waits for the next launch, and must not stop this one.
-    await Promise.allSettled((await findLeftovers()).map(remove));
-    for (const folder of [OUTPUTS, THUMBNAILS, `${RUNS}/${THIS_RUN}`]) {
-      await mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
-    }
+    await makeFolder(RUNS);
+    await sweep();
+    await makeFolders();
   },
 };

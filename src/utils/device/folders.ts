@@ -1,4 +1,11 @@
-import { DocumentDirectoryPath, exists, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  readDir,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import uuid from 'react-native-uuid';
 
 // None of these is in a cache, which the system may empty in the middle of a job.
@@ -10,9 +17,10 @@ export const THUMBNAILS = `${DocumentDirectoryPath}/thumbnails`;
 /** Each run of the app has its own folder in here, so that a sweep never meets a file in use. */
 export const RUNS = `${DocumentDirectoryPath}/runs`;
 export const THIS_RUN = uuid.v4();
+export const RUN = `${RUNS}/${THIS_RUN}`;
 
 /** A new path, without an extension, that is swept at the next launch at the latest. */
-export const scratchPath = (): string => `${RUNS}/${THIS_RUN}/${uuid.v4()}`;
+export const scratchPath = (): string => `${RUN}/${uuid.v4()}`;
 
 export const outputPath = (name: string): string => `${OUTPUTS}/${name}`;
 export const thumbnailPath = (jobId: string): string => `${THUMBNAILS}/${jobId}.jpg`;
@@ -28,4 +36,18 @@ export async function remove(path: string): Promise<void> {
   if (await exists(path)) {
     await unlink(path);
   }
+}
+
+export const makeFolder = (path: string): Promise<void> =>
+  mkdir(path, { NSURLIsExcludedFromBackupKey: true });
+
+export const makeFolders = (): Promise<unknown> =>
+  Promise.all([OUTPUTS, THUMBNAILS, RUN].map(makeFolder));
+
+/** iOS only. Picks from Photos pass through the temporary folder, and a failed one stays there. */
+export async function clearPhotosCopies(): Promise<void> {
+  const entries = (await exists(TemporaryDirectoryPath))
+    ? await readDir(TemporaryDirectoryPath)
+    : [];
+  await Promise.allSettled(entries.filter(entry => entry.isFile()).map(({ path }) => remove(path)));
 }

@@ -1,28 +1,36 @@
-import { exists, moveFile, writeFile } from '@dr.pogodin/react-native-fs';
-import { Platform } from 'react-native';
-import { encode } from '../media/job/produce';
-import { ANDROID_ENCODERS, IOS_ENCODERS } from '../media/ffmpeg/encoders';
-import type { Workshop } from '../media/job/workshop';
+import { exists, moveFile } from '@dr.pogodin/react-native-fs';
 import { Failure } from '../media/failure';
+import { readKeyframes } from '../media/job/cut';
 import { inspect } from '../media/job/inspect';
+import { writePreview } from '../media/job/preview';
+import { produce } from '../media/job/produce';
 import { writeStill } from '../media/job/still';
-import { engine } from './engine';
-import { fileUrl, outputPath, remove, scratchPath, thumbnailPath } from './folders';
-import { addScrap } from './scraps';
-import type { Media } from './types';
-
-export const workshop = (): Workshop => ({
-  engine,
-  encoders: Platform.OS === 'ios' ? IOS_ENCODERS : ANDROID_ENCODERS,
-  write: (path, text) => writeFile(path, text),
+import {
+  fileUrl,
+  makeFolders,
+  outputPath,
+  OUTPUTS,
   remove,
-  everySecond(tick) {
-    const timer = setInterval(tick, 1000);
-    return () => clearInterval(timer);
-  },
-});
+  scratchPath,
+  thumbnailPath,
+} from './folders';
+import { mediaOver, type MediaFile } from './mediaOver';
+import type { Loan } from './types';
+import { workshop } from './workshop';
+
+const inputOf = (file: MediaFile) => ('uri' in file ? file.uri : outputPath(file.outputName));
+
+/** What a crash or a failed removal leaves is swept at the next launch. */
+async function loanOf(extension: string, write: (path: string) => Promise<unknown>): Promise<Loan> {
+  const path = `${scratchPath()}.${extension}`;
+  await write(path);
+  return { url: fileUrl(path), release: () => Promise.allSettled([remove(path)]) };
+}
 
 async function moveToOutputs(path: string, name: string): Promise<void> {
+  if (!(await exists(OUTPUTS))) {
+    throw new Failure('FOLDER_GONE');
+  }
   // On Android, RNFS would replace it.
   if (await exists(outputPath(name))) {
     throw new Failure('UNEXPECTED', 'An output of that name exists.');
@@ -30,32 +38,39 @@ async function moveToOutputs(path: string, name: string): Promise<void> {
   await moveFile(path, outputPath(name));
 }
 
-export const media: Media = {
-  inspect: video => inspect(workshop(), video.uri),
+export const media = mediaOver({
+  inspect: (file, signal) => inspect(workshop, inputOf(file), signal),
 
-  async poster(video, source) {
-    const path = `${scratchPath()}.jpg`;
-    addScrap(video, path);
-    await writeStill(workshop(), { input: video.uri, source, path });
-    return fileUrl(path);
-  },
+  keyframes: (video, source, nearMs, signal) =>
+    readKeyframes(workshop, { input: video.uri, source, nearMs, signal }),
 
-  async encode({ jobId, video, plan, outputName }, onProgress, signal) {
-    const thumbnail = thumbnailPath(jobId);
-    const { path, sizeBytes } = await encode(workshop(), {
+  frame: (file, source, wish, signal) =>
+    loanOf('jpg', path =>
+      writeStill(workshop, { ...wish, input: inputOf(file), source, path, signal }),
+    ),
+
+  preview: (file, source, startMs, signal) =>
+    loanOf('mp4', path =>
+      writePreview(workshop, {
+        input: inputOf(file),
+        source,
+        startMs,
+        scratchStem: scratchPath(),
+        signal,
+        place: made => moveFile(made, path),
+      }),
+    ),
+
+  async produce({ jobId, video, plan, outputName }, onProgress, signal) {
+    await makeFolders();
+    return produce(workshop, {
       input: video.uri,
       plan,
       scratchStem: scratchPath(),
-      thumbnailPath: thumbnail,
+      thumbnailPath: thumbnailPath(jobId),
       onProgress,
       signal,
+      place: path => moveToOutputs(path, outputName),
     });
-    try {
-      await moveToOutputs(path, outputName);
-    } catch (error) {
-      await Promise.all([remove(path), remove(thumbnail)]);
-      throw error;
-    }
-    return { sizeBytes };
   },
-};
+});

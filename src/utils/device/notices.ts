@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit';
+import type { Activity } from './types';
 
 const ANDROID_15 = 35;
 const ICON = 'ic_notification';
@@ -13,7 +14,7 @@ const asText = (text: string): string =>
   Platform.OS === 'android' ? text.replace(/[&<>]/g, sign => `&#${sign.charCodeAt(0)};`) : text;
 
 /** Android only. Starts the foreground service, or updates its notification. */
-export async function showProgress(sourceName: string, percent: number): Promise<void> {
+export async function showProgress({ title, sourceName, percent }: Activity): Promise<void> {
   const channelId = await notifee.createChannel({
     id: 'progress',
     name: 'Progress',
@@ -21,7 +22,7 @@ export async function showProgress(sourceName: string, percent: number): Promise
   });
   await notifee.displayNotification({
     id: 'progress',
-    title: `Compressing, ${percent}%`,
+    title: `${title}, ${percent}%`,
     body: asText(sourceName),
     android: {
       channelId,

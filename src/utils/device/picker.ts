@@ -1,77 +1,83 @@
-import { mkdir, moveFile, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
-import {
-  errorCodes,
-  isErrorWithCode,
-  pick,
-  releaseSecureAccess,
-  types,
-} from '@react-native-documents/picker';
+import { mkdir, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { Failure } from '../media/failure';
-import { fileUrl, pathOf, scratchPath } from './folders';
-import { addScrap, removeScraps } from './scraps';
-import type { PickedVideo, Picker } from './types';
+import { noteLongTermAccess } from './access';
+import { unlessBackedOut } from './backedOut';
+import { clearPhotosCopies, pathOf } from './folders';
+import { onShared } from './shared';
+import { adopt, inPlace, nameOf, release, unreachable } from './sources';
+import { MAX_VIDEOS, type Picked, type Picker, type PickWish } from './types';
 
-/** On iOS, RNFS lists names in composed form. An output named in any other would look missing. */
-const composed = (name: string): string => name.normalize('NFC');
-
-async function pickFromFiles(onChosen: () => void): Promise<PickedVideo | null> {
-  try {
-    // `import` would copy the file on iOS, and on Android open a picker that hides its name.
-    const [{ uri, name }] = await pick({ mode: 'open', type: types.video });
-    onChosen();
-    return {
-      uri: uri.startsWith('file://') ? pathOf(uri) : uri,
-      previewUrl: uri,
-      name: composed(name ?? 'video'),
-    };
-  } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-      return null;
-    }
-    throw error;
+async function pickFromFiles(wish: PickWish, onChosen: () => void): Promise<Picked[]> {
+  const android = Platform.OS === 'android';
+  const files = await unlessBackedOut(
+    pick({
+      // `import` would copy the file on iOS, and on Android open a picker that hides its name.
+      mode: 'open',
+      type: wish.sound ? [types.video, types.audio] : [types.video],
+      allowMultiSelection: wish.several,
+      // Android's plain access ends with the activity, which a queue can outlive.
+      requestLongTermAccess: android,
+    }),
+  );
+  if (!files) {
+    return [];
   }
+  onChosen();
+  if (android) {
+    await noteLongTermAccess(files.map(({ uri }) => uri));
+  }
+  return Promise.all(
+    files.map(async ({ uri, name, error }) => {
+      const video = inPlace(uri, name);
+      // On Android an error means only that the name is unknown.
+      if (android || !error) {
+        return video;
+      }
+      await release(video);
+      return unreachable(video.uri.split('/').pop());
+    }),
+  );
 }
 
-async function pickFromPhotos(onChosen: () => void): Promise<PickedVideo | null> {
+async function pickFromPhotos({ several }: PickWish, onChosen: () => void): Promise<Picked[]> {
   // The library copies into this folder, and deletes the whole of it when Photos hands over nothing.
   await mkdir(TemporaryDirectoryPath);
-  // It is silent from the tap until its copy is done, so the wait is announced behind the sheet.
+  // It is silent from the tap until its copies are done, so the wait is announced behind the sheet.
   onChosen();
-  const { didCancel, errorCode, assets } = await launchImageLibrary({
+  const { didCancel, assets } = await launchImageLibrary({
     mediaType: 'video',
     assetRepresentationMode: 'current',
+    // Each is copied, so the sheet itself holds the limit.
+    selectionLimit: several ? MAX_VIDEOS : 1,
   });
   if (didCancel) {
-    return null;
+    return [];
   }
-  const { uri, fileName } = assets?.[0] ?? {};
-  if (!uri || !fileName) {
-    throw new Failure('UNREADABLE', `Photos gave no file: ${errorCode}`);
+  if (!assets) {
+    // One failure fails all, and leaves the others' copies.
+    await clearPhotosCopies();
+    return [unreachable()];
   }
-
-  // Left where it is, the copy would be replaced by the next pick of the same name.
-  // The player goes by the extension.
-  const copy = scratchPath() + (/\.\w+$/.exec(fileName)?.[0] ?? '.mov');
-  await moveFile(pathOf(uri), copy).catch((error: unknown) => {
-    throw new Failure('UNREADABLE', String(error));
-  });
-  const video = { uri: copy, previewUrl: fileUrl(copy), name: composed(fileName) };
-  addScrap(video, copy);
-  return video;
+  return Promise.all(
+    assets.map(({ uri, fileName }, index): Picked | Promise<Picked> => {
+      if (!uri || !fileName) {
+        return unreachable();
+      }
+      // Videos of one name are copied over each other, and only one of them is left.
+      const isFirst = assets.findIndex(other => other.uri === uri) === index;
+      return isFirst ? adopt(pathOf(uri), fileName) : { name: nameOf(fileName), code: 'SAME_NAME' };
+    }),
+  );
 }
 
 export const picker: Picker = {
   get origins() {
     return Platform.OS === 'ios' ? (['photos', 'files'] as const) : (['files'] as const);
   },
-
-  pick: (origin, onChosen) =>
-    origin === 'photos' ? pickFromPhotos(onChosen) : pickFromFiles(onChosen),
-
-  async release(video) {
-    await releaseSecureAccess([video.previewUrl]);
-    await removeScraps(video);
-  },
+  pick: (wish, onChosen) =>
+    (wish.origin === 'photos' ? pickFromPhotos : pickFromFiles)(wish, onChosen),
+  onShared,
+  release,
 };

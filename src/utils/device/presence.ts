@@ -3,23 +3,22 @@ import { AppState, Platform } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import { latch, type Latch } from './latch';
 import { clearNotice, showNotice, showProgress } from './notices';
-import type { Presence } from './types';
+import type { Activity, Presence } from './types';
 
-interface Job {
-  sourceName: string;
-  percent: number;
+interface Queue {
+  activity: Activity;
   /** Null until Android's foreground service has started. */
-  shownPercent: number | null;
+  shown: Activity | null;
   ended: Latch;
   stopWatching(): void;
 }
 
-let job: Job | null = null;
-let queue: Promise<unknown> = Promise.resolve();
+let queue: Queue | null = null;
+let steps: Promise<unknown> = Promise.resolve();
 
 // Android runs JavaScript's timers in the background only while this task is pending.
 notifee.registerForegroundService(async () => {
-  await job?.ended.opened;
+  await queue?.ended.opened;
 });
 
 /** A job never depends on a notice, so a refusal ends here. */
@@ -27,19 +26,19 @@ const ignoreRefusal = () => {};
 
 /** Android takes each call on a thread of its own. A late update would restart a stopped service. */
 function inTurn(step: () => Promise<unknown>): Promise<unknown> {
-  queue = queue.then(step).catch(ignoreRefusal);
-  return queue;
+  steps = steps.then(step).catch(ignoreRefusal);
+  return steps;
 }
 
-function updateService(current: Job): void {
+function updateService(current: Queue): void {
   if (Platform.OS !== 'android') {
     return;
   }
   inTurn(async () => {
-    const { sourceName, percent } = current;
-    if (job === current && percent !== current.shownPercent) {
-      await showProgress(sourceName, percent);
-      current.shownPercent = percent;
+    const { activity } = current;
+    if (queue === current && activity !== current.shown) {
+      await showProgress(activity);
+      current.shown = activity;
     }
   });
 }
@@ -52,36 +51,36 @@ function watchState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-function announcePause(sourceName: string): void {
+function announcePause({ title, sourceName }: Activity): void {
   if (isSuspended()) {
-    inTurn(() => showNotice('Compression paused', `Open the app to go on with ${sourceName}.`));
+    inTurn(() => showNotice(`Paused: ${title}`, `Open the app to go on with ${sourceName}.`));
   } else {
     inTurn(clearNotice);
   }
 }
 
 export const presence: Presence = {
-  begin(sourceName) {
+  begin(activity) {
     activateKeepAwake();
-    const stopWatching = watchState(() => announcePause(sourceName));
-    job = { sourceName, percent: 0, shownPercent: null, ended: latch(), stopWatching };
-    updateService(job);
+    const stopWatching = watchState(() => queue && announcePause(queue.activity));
+    queue = { activity, shown: null, ended: latch(), stopWatching };
+    updateService(queue);
     inTurn(async () => {
-      // Not awaited: the dialog can stay open for the whole job.
+      // Not awaited: the dialog can stay open for the whole queue.
       notifee.requestPermission({ badge: false, carPlay: false }).catch(ignoreRefusal);
     });
   },
 
-  progress(percent) {
-    if (job) {
-      job.percent = percent;
-      updateService(job);
+  progress(activity) {
+    if (queue) {
+      queue.activity = activity;
+      updateService(queue);
     }
   },
 
   async end(report) {
-    const current = job;
-    job = null;
+    const current = queue;
+    queue = null;
     current?.stopWatching();
     deactivateKeepAwake();
     // The report goes first: once the service has stopped, Android may freeze the app.
@@ -90,7 +89,7 @@ export const presence: Presence = {
     );
     await inTurn(async () => {
       // notify-kit stops a service by starting it, which can crash if Android refused it before.
-      if (current && current.shownPercent !== null) {
+      if (current?.shown) {
         await notifee.stopForegroundService();
       }
     });

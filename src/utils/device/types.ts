@@ -4,6 +4,9 @@ import type { Made, Progress } from '../media/job/task';
 import type { Plan } from '../media/plan/plan';
 import type { Facts } from '../media/source/facts';
 
+/** The most that one pick or share may hold. */
+export const MAX_VIDEOS = 200;
+
 export type PickOrigin = 'photos' | 'files';
 
 export interface PickedVideo {
