@@ -15,6 +15,7 @@ export const FAILURE_CODES = [
   'SOURCE_GONE',
   'SOURCE_CHANGED',
   'READ_TOO_SLOW',
+  'SAME_NAME',
   // The request
   'NO_SUCH_TRACK',
   'SPAN_OUTSIDE',
