@@ -4,23 +4,27 @@ import createSagaMiddleware from 'redux-saga';
 import type { Device } from '../utils/device/types';
 import { asFailure } from '../utils/media/failure';
 import { draftSlice } from './draft';
-import { Entries, type Stored } from './entries';
 import { healthChanged, healthSlice } from './health';
 import { historySlice } from './history';
-import { jobSaga } from './jobSaga';
-import { liveJobSlice } from './liveJob';
 import { messageSlice } from './message';
 import { outputsSlice } from './outputs';
 import { prefsSlice } from './prefs';
-import { recover } from './recovery';
+import { queueSlice } from './queue/queue';
+import { queueSaga } from './queue/saga';
+import { readingSaga } from './reading';
 import { savingSlice } from './sending';
+import { receiveShared, sharedSlice } from './shared';
+import { releaseSaga } from './sources';
+import { Entries, type Stored } from './storage/entries';
+import { recover } from './storage/recovery';
 import type { Services } from './types';
 
 const reducer = combineSlices(
   historySlice,
   prefsSlice,
   draftSlice,
-  liveJobSlice,
+  sharedSlice,
+  queueSlice,
   outputsSlice,
   savingSlice,
   healthSlice,
@@ -66,6 +70,7 @@ export function createStore(device: Device) {
   // redux-persist writes on a timer, which Android pauses in the background, and never retries.
   const services: Services = {
     device,
+    discardDamaged: () => entries.discardDamaged(),
     async flush(): Promise<void> {
       await persistor.flush();
       if (store.getState().health.writeFailure) {
@@ -86,6 +91,7 @@ export function createStore(device: Device) {
       }).concat(sagas),
   });
   const persistor = persistStore(store, null, () => store.dispatch(recover()));
-  sagas.run(jobSaga, services);
+  [readingSaga, queueSaga, releaseSaga].forEach(saga => sagas.run(saga, services));
+  device.picker.onShared(files => store.dispatch(receiveShared(files)));
   return store;
 }

@@ -1,79 +1,119 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PickedVideo, PickOrigin } from '../utils/device/types';
-import { asFailure, type FailureCode } from '../utils/media/failure';
-import type { SourceMedia } from '../utils/media/source/facts';
-import type { Thunk } from './types';
+import type { Picked, PickedVideo } from '../utils/device/types';
+import type { FailureCode } from '../utils/media/failure';
+import { withKeyframes, type Facts } from '../utils/media/source/facts';
+import type { Tool, ToolRequest } from '../utils/media/tools/catalogue';
+import type { RootState } from './types';
 
-/** The video that the user has picked. */
+export interface Refusal {
+  name: string;
+  code: FailureCode;
+}
+
+/** One of the chosen files. Items keep their places, so an index can be a row's key. */
+export type Item =
+  | { status: 'reading'; name: string; video: PickedVideo }
+  | { status: 'ready'; name: string; video: PickedVideo; source: Facts }
+  | ({ status: 'refused' } & Refusal);
+
+export type ReadyItem = Extract<Item, { status: 'ready' }>;
+
+export interface OpenDraft {
+  status: 'open';
+  id: string;
+  tool: Tool;
+  items: Item[];
+  /** The settings to start from, after "Try other settings". */
+  request: ToolRequest | null;
+}
+
+/** What the user has chosen to work on. It stays open under Processing, until its form closes. */
 export type Draft =
-  | { status: 'none' | 'picking' | 'reading' }
-  | { status: 'refused'; code: FailureCode; name: string | null }
-  | { status: 'ready'; video: PickedVideo; source: SourceMedia; posterUrl: string | null };
+  | { status: 'none' }
+  /** `chosen`: the picker is handing the files over, which may be slow. */
+  | { status: 'picking'; id: string; tool: Tool; chosen: boolean }
+  /** Nothing can be used. `others` are the files after the first. */
+  | { status: 'refused'; code: FailureCode; name: string | null; others: Refusal[] }
+  | OpenDraft;
+
+export const itemOf = (picked: Picked): Item =>
+  'code' in picked
+    ? { status: 'refused', name: picked.name, code: picked.code }
+    : { status: 'reading', name: picked.name, video: picked };
+
+/** What no setting can mend. One video with no sound is let through, since its form says so. */
+function refusalBy({ tool, items }: OpenDraft, source: Facts): FailureCode | null {
+  if (tool !== 'audio') {
+    return source.video ? null : 'NO_PICTURE';
+  }
+  if (items.length === 1 || source.sounds.length > 0) {
+    return null;
+  }
+  return source.soundUnreadable ? 'SOUND_UNREADABLE' : 'NO_SOUND';
+}
+
+function unlessAllRefused(draft: OpenDraft): Draft {
+  const refusals = draft.items.filter(item => item.status === 'refused');
+  const [first, ...others] = refusals.map(({ name, code }) => ({ name, code }));
+  return first && refusals.length === draft.items.length
+    ? { status: 'refused', ...first, others }
+    : draft;
+}
+
+/** What came of reading a video. */
+export type Reading = { uri: string } & ({ source: Facts } | { code: FailureCode });
+
+function afterReading(draft: OpenDraft, item: Item, reading: Reading): Item {
+  if (item.status !== 'reading' || item.video.uri !== reading.uri) {
+    return item;
+  }
+  const refused = (code: FailureCode): Item => ({ status: 'refused', name: item.name, code });
+  if ('code' in reading) {
+    return refused(reading.code);
+  }
+  const code = refusalBy(draft, reading.source);
+  return code ? refused(code) : { ...item, status: 'ready', source: reading.source };
+}
 
 export const draftSlice = createSlice({
   name: 'draft',
   initialState: { status: 'none' } as Draft,
   reducers: {
-    draftChanged: (_, { payload }: PayloadAction<Draft>) => payload,
-    posterMade(draft, { payload }: PayloadAction<{ uri: string; posterUrl: string }>) {
-      if (draft.status === 'ready' && draft.video.uri === payload.uri) {
-        draft.posterUrl = payload.posterUrl;
+    draftChanged: (_, { payload }: PayloadAction<Draft>) =>
+      payload.status === 'open' ? unlessAllRefused(payload) : payload,
+    videoRead: (draft, { payload }: PayloadAction<Reading>) =>
+      draft.status === 'open'
+        ? unlessAllRefused({
+            ...draft,
+            items: draft.items.map(item => afterReading(draft, item, payload)),
+          })
+        : draft,
+    keyframesRead(draft, { payload }: PayloadAction<{ uri: string; keyframesMs: number[] }>) {
+      for (const item of draft.status === 'open' ? draft.items : []) {
+        if (item.status === 'ready' && item.video.uri === payload.uri) {
+          item.source = withKeyframes(item.source, payload.keyframesMs);
+        }
       }
     },
+    /** For a form that leaves the stack. It may do so after the next pick, so it names its draft. */
+    closeDraft: (draft, { payload: id }: PayloadAction<string>): Draft =>
+      draft.status === 'open' && draft.id === id ? { status: 'none' } : draft,
   },
 });
 
-const { draftChanged, posterMade } = draftSlice.actions;
+export const { draftChanged, videoRead, keyframesRead, closeDraft } = draftSlice.actions;
 
-const showPoster =
-  (video: PickedVideo, source: SourceMedia): Thunk =>
-  async (dispatch, _, { device }) => {
-    // The screens do without a poster.
-    const posterUrl = await device.media.poster(video, source).catch(() => null);
-    if (posterUrl) {
-      dispatch(posterMade({ uri: video.uri, posterUrl }));
-    }
-  };
+export const isReady = (item: Item): item is ReadyItem => item.status === 'ready';
 
-/** Resolves with whether a video is now ready to be worked on. */
-export const pickVideo =
-  (origin: PickOrigin): Thunk<boolean> =>
-  async (dispatch, getState, { device }) => {
-    const { draft } = getState();
-    if (draft.status === 'picking' || draft.status === 'reading') {
-      return false;
-    }
-    if (draft.status === 'ready') {
-      dispatch(closeDraft(draft.video.uri));
-    }
-    dispatch(draftChanged({ status: 'picking' }));
-    let video: PickedVideo | null = null;
-    try {
-      video = await device.picker.pick(origin, () => dispatch(draftChanged({ status: 'reading' })));
-      if (!video) {
-        dispatch(draftChanged({ status: 'none' }));
-        return false;
-      }
-      const source = await device.media.inspect(video);
-      dispatch(draftChanged({ status: 'ready', video, source, posterUrl: null }));
-      dispatch(showPoster(video, source));
-      return true;
-    } catch (error) {
-      const { code } = asFailure(error);
-      dispatch(draftChanged({ status: 'refused', code, name: video?.name ?? null }));
-      await Promise.allSettled([video && device.picker.release(video)]);
-      return false;
-    }
-  };
+/** The draft, once its form can open: one video has been read. Navigation follows its `id`. */
+export const selectOpenDraft = ({ draft }: RootState): OpenDraft | null =>
+  draft.status === 'open' && draft.items.some(isReady) ? draft : null;
 
-/** A screen may close late, after the next pick, so it names the video that it is done with. */
-export const closeDraft =
-  (uri: string | undefined): Thunk =>
-  async (dispatch, getState, { device }) => {
-    const { draft, liveJob } = getState();
-    if (draft.status === 'ready' && draft.video.uri === uri && liveJob.status !== 'running') {
-      dispatch(draftChanged({ status: 'none' }));
-      // A copy that cannot be removed now goes at the next launch.
-      await Promise.allSettled([device.picker.release(draft.video)]);
-    }
-  };
+/** The tool for which the user is waiting, while "Reading the video…" and its Cancel are shown. */
+export function selectReadingFor(state: RootState): Tool | null {
+  const { draft } = state;
+  if (draft.status === 'picking') {
+    return draft.chosen ? draft.tool : null;
+  }
+  return draft.status === 'open' && !selectOpenDraft(state) ? draft.tool : null;
+}

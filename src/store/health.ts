@@ -5,7 +5,9 @@ import type { Thunk } from './types';
 export interface Health {
   /** History has been read, and what the last run left has been cleared up. */
   launched: boolean;
+  /** History could not be read, so an empty list says nothing about what is stored. */
   readFailed: boolean;
+  /** `discardDamaged` clears both. */
   damagedJobs: number;
   damagedPrefs: boolean;
   writeFailure: FailureCode | null;

@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Job } from './format';
-import { jobRecorded, selectJobs } from './history';
+import { jobsRecorded, ownsFile, selectJobs } from './history';
+import type { Job } from './storage/format';
 import type { RootState, Thunk } from './types';
 
 /** The size of each file in the outputs folder, by name. Null until it has been listed. */
@@ -11,9 +11,11 @@ export const outputsSlice = createSlice({
     outputsListed: (_, { payload }: PayloadAction<Record<string, number>>) => payload,
   },
   extraReducers: builder =>
-    builder.addCase(jobRecorded, (sizes, { payload: job }) => {
-      if (sizes && job.status === 'done') {
-        sizes[job.outputName] = job.outputSizeBytes;
+    builder.addCase(jobsRecorded, (sizes, { payload: jobs }) => {
+      for (const job of jobs) {
+        if (sizes && job.status === 'done') {
+          sizes[job.outputName] = job.outputSizeBytes;
+        }
       }
     }),
 });
@@ -34,8 +36,9 @@ export const refreshOutputs =
     }
   };
 
+/** Deleted or emptied outside the app. */
 export const isFileMissing = (state: RootState, job: Job): boolean =>
-  job.status === 'done' && state.outputs !== null && !(job.outputName in state.outputs);
+  job.status === 'done' && state.outputs !== null && !state.outputs[job.outputName];
 
 /** The files that no row lists. Null when history could not be read, and any might be listed. */
 export const selectUnlisted = createSelector(
@@ -44,9 +47,7 @@ export const selectUnlisted = createSelector(
     if (readFailed || !sizes) {
       return null;
     }
-    const listed = new Set(
-      jobs.filter(job => ['done', 'running'].includes(job.status)).map(job => job.outputName),
-    );
+    const listed = new Set(jobs.filter(ownsFile).map(job => job.outputName));
     const unlisted = Object.entries(sizes).filter(([name]) => !listed.has(name));
     return {
       names: unlisted.map(([name]) => name),

@@ -1,9 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Prefs } from './format';
+import { DEFAULT_LIMIT_BYTES } from '../utils/media/tools/compress';
+import type { Prefs } from './storage/format';
 import type { Thunk } from './types';
 
 const defaults: Prefs = {
   defaultPreset: 'balanced',
+  limitBytes: DEFAULT_LIMIT_BYTES,
   keepNamePrefix: true,
   outputFolderName: 'Compressed',
 };
@@ -18,9 +20,11 @@ export const prefsSlice = createSlice({
   },
 });
 
+export const { prefsChanged } = prefsSlice.actions;
+
 export const changePrefs =
   (changes: Partial<Prefs>): Thunk =>
   (dispatch, _, { flush }) => {
-    dispatch(prefsSlice.actions.prefsChanged(changes));
+    dispatch(prefsChanged(changes));
     return flush();
   };

@@ -1,63 +1,54 @@
-import type { Job } from './format';
-import { jobsRemoved, selectJobs } from './history';
+import { isUnderWay, jobsRemoved, selectJobs } from './history';
 import { messageShown } from './message';
 import { refreshOutputs, selectUnlisted } from './outputs';
+import type { Job } from './storage/format';
+import { sweepThumbnails, unclaimed } from './storage/leftovers';
 import type { Thunk } from './types';
 
-/** Takes rows off the list. Their files stay. */
+/** Takes rows off the list, but for those that are under way. Their files stay. */
 export const removeFromList =
   (jobs: Job[]): Thunk =>
-  async (dispatch, getState, { device, flush }) => {
-    const ids = jobs.filter(job => job.status !== 'running').map(job => job.id);
-    dispatch(jobsRemoved(ids));
+  async (dispatch, _, { flush }) => {
+    dispatch(jobsRemoved(jobs.filter(job => !isUnderWay(job)).map(job => job.id)));
     await flush();
-    // After a failed write the rows come back at the next launch, and need their pictures.
-    if (!getState().health.writeFailure) {
-      for (const id of ids) {
-        await Promise.allSettled([device.files.removeThumbnail(id)]);
-      }
-    }
+    await dispatch(sweepThumbnails());
   };
 
 export const clearHistory = (): Thunk => (dispatch, getState) =>
   dispatch(removeFromList(selectJobs(getState())));
 
+/** Gives the names that are still there. */
 const deleteFiles =
-  (names: string[]): Thunk<boolean> =>
+  (names: string[]): Thunk<string[]> =>
   async (dispatch, _, { device }) => {
-    try {
-      for (const name of names) {
-        await device.files.removeOutput(name);
-      }
-      return true;
-    } catch {
-      dispatch(messageShown("Couldn't delete the file. Try again."));
-      return false;
-    } finally {
-      dispatch(refreshOutputs());
+    const kept: string[] = [];
+    for (const name of names) {
+      await device.files.removeOutput(name).catch(() => kept.push(name));
     }
+    if (kept.length > 0) {
+      const what = names.length === 1 ? 'the file' : `${kept.length} of the files`;
+      dispatch(messageShown(`Couldn't delete ${what}. Try again.`));
+    }
+    return kept;
   };
 
-/** The row stays if its file does. */
-export const deleteWithFile =
-  (job: Job): Thunk =>
+/** A row stays if its file does. */
+export const deleteWithFiles =
+  (jobs: Job[]): Thunk =>
   async dispatch => {
-    if (await dispatch(deleteFiles([job.outputName]))) {
-      await dispatch(removeFromList([job]));
-    }
+    const names = jobs.filter(job => job.status === 'done').map(job => job.outputName);
+    const kept = await dispatch(deleteFiles(names));
+    const gone = jobs.filter(job => job.status !== 'done' || !kept.includes(job.outputName));
+    await Promise.all([dispatch(removeFromList(gone)), dispatch(refreshOutputs())]);
   };
 
-/** Spares a file that storage still names: in a damaged entry, say, or one from another tab. */
-export const freeUnlisted =
-  (): Thunk =>
-  async (dispatch, getState, { device }) => {
-    const names = selectUnlisted(getState())?.names ?? [];
-    const entries = await device.storage.readAll().catch(() => null);
-    const stored = Object.values(entries ?? {}).join();
-    const free = entries ? names.filter(name => !stored.includes(JSON.stringify(name))) : [];
-    if ((await dispatch(deleteFiles(free))) && free.length < names.length) {
-      dispatch(
-        messageShown("Some files were kept: they may belong to rows that can't be shown now."),
-      );
-    }
-  };
+export const freeUnlisted = (): Thunk => async (dispatch, getState) => {
+  const names = selectUnlisted(getState())?.names ?? [];
+  const free = await dispatch(unclaimed(names));
+  if ((await dispatch(deleteFiles(free))).length === 0 && free.length < names.length) {
+    dispatch(
+      messageShown("Some files were kept: they may belong to rows that can't be shown now."),
+    );
+  }
+  await dispatch(refreshOutputs());
+};

@@ -1,13 +1,14 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { Device } from '../utils/device/types';
+import type { Device, Picked } from '../utils/device/types';
 import type { Draft } from './draft';
-import type { Stored } from './entries';
 import type { Health } from './health';
-import type { LiveJob } from './liveJob';
+import type { Queue } from './queue/queue';
+import type { Stored } from './storage/entries';
 
 export interface RootState extends Stored {
   draft: Draft;
-  liveJob: LiveJob;
+  shared: Picked[][];
+  queue: Queue | null;
   outputs: Record<string, number> | null;
   saving: string[];
   health: Health;
@@ -18,7 +19,10 @@ export interface Services {
   device: Device;
   /** Resolves once every change so far has been written, or `health.writeFailure` says why not. */
   flush(): Promise<void>;
+  discardDamaged(): Promise<void>;
 }
 
-export type Thunk<Result = void> = ThunkAction<Promise<Result>, RootState, Services, UnknownAction>;
+/** A thunk that is over by the time `dispatch` returns. */
+export type Step<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type Thunk<Result = void> = Step<Promise<Result>>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -1,0 +1,15 @@
+import { select, take } from 'typed-redux-saga';
+import type { RootState } from './types';
+
+export const currentState = () => select((state: RootState) => state);
+
+/** Gives the first true value that `look` finds in the state. It runs at each action, so keep it cheap. */
+export function* until<T>(look: (state: RootState) => T | false | null | undefined) {
+  for (;;) {
+    const value = look(yield* currentState());
+    if (value) {
+      return value;
+    }
+    yield* take('*');
+  }
+}

@@ -1,0 +1,76 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import type { Tool } from '../../utils/media/tools/catalogue';
+import type { RootState } from '../types';
+import { isPending, type Live, type Order } from './queue';
+
+export interface QueueProgress {
+  tool: Tool;
+  /** The order at hand, and its own progress. Its `source` is null while it is being read. */
+  order: Order;
+  live: Live;
+  /** As in "3 of 30". */
+  position: number;
+  total: number;
+  /** Both are of the whole queue. The time is null until the pace is known. */
+  fraction: number;
+  remainingMs: number | null;
+  startedAt: number;
+  stopping: boolean;
+}
+
+/** Before this, start-up is too large a part of the time to judge the pace by. */
+const PACE_KNOWN_AFTER_MS = 1000;
+
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+/** Weighs each order by its video's length. It is worked out when an order changes, not at each step. */
+const weigh = lruMemoize((orders: Order[], orderId: string) => {
+  const index = orders.findIndex(order => order.id === orderId);
+  const order = orders[index];
+  const lengths = orders.flatMap(({ source }) => (source ? [source.durationMs] : []));
+  const usualMs = sum(lengths) / lengths.length || 1;
+  const weightOf = (some: Order[]) => sum(some.map(each => each.source?.durationMs || usualMs));
+  const done = orders.filter(each => each.status === 'done' && each !== order);
+  return (
+    order && {
+      order,
+      position: index + 1,
+      all: weightOf(orders),
+      own: weightOf([order]),
+      waiting: weightOf(orders.filter(each => isPending(each) && each !== order)),
+      done: weightOf(done),
+      doneMs: sum(done.map(each => each.tookMs)),
+    }
+  );
+});
+
+export const selectOrderAtHand = ({ queue }: RootState): Order | undefined =>
+  queue?.live ? weigh(queue.orders, queue.live.orderId)?.order : undefined;
+
+/** All that Processing shows. Null unless a queue is running. */
+export const selectProgress = createSelector(
+  [(state: RootState) => state.queue],
+  (queue): QueueProgress | null => {
+    const weights = queue?.live && weigh(queue.orders, queue.live.orderId);
+    if (!queue?.live || !weights) {
+      return null;
+    }
+    const { tool, live, startedAt, stopping } = queue;
+    const { order, position, all, own, waiting, done, doneMs } = weights;
+    const left = own * (1 - live.fraction) + waiting;
+    const spentMs = doneMs + live.passMs;
+    const worked = done + own * live.fraction;
+    const paceKnown = spentMs >= PACE_KNOWN_AFTER_MS && worked > 0;
+    return {
+      tool,
+      order,
+      live,
+      position,
+      total: queue.orders.length,
+      fraction: (all - left) / all,
+      remainingMs: paceKnown ? (left * spentMs) / worked : null,
+      startedAt,
+      stopping,
+    };
+  },
+);

@@ -1,0 +1,121 @@
+import { buffers, channel, type Channel } from 'redux-saga';
+import { call, cancel, fork, put, take } from 'typed-redux-saga';
+import type { Device, Work } from '../../utils/device/types';
+import { asFailure, canRetry, Failure } from '../../utils/media/failure';
+import { prepareJob } from '../../utils/media/job/prepare';
+import type { Progress } from '../../utils/media/job/task';
+import type { Facts } from '../../utils/media/source/facts';
+import { currentState, until } from '../effects';
+import { jobsRecorded, jobsRemoved, ownsFile } from '../history';
+import type { QueuedJob, RunningJob } from '../storage/format';
+import type { RootState, Services } from '../types';
+import { doneJob, runningJob, stoppedJob } from './jobs';
+import { orderBegan, orderProgressed, orderRefused, orderRestarted, type Order } from './queue';
+import { selectOrderAtHand } from './progress';
+
+const isCalledOff = ({ queue }: RootState) => Boolean(queue?.stopping || queue?.live?.skipping);
+
+function* relayProgress(steps: Channel<Progress>) {
+  for (;;) {
+    yield* put(orderProgressed({ ...(yield* take(steps)), at: Date.now() }));
+  }
+}
+
+/** Null if the system took the encoder away. Returns only once FFmpeg has exited. */
+function* produceOnce(device: Device, work: Work) {
+  if (isCalledOff(yield* currentState())) {
+    throw new Failure('CANCELLED');
+  }
+  const stop = new AbortController();
+  const steps = channel<Progress>(buffers.expanding());
+  let suspended = false;
+  const stopListening = device.presence.onSuspend(() => {
+    suspended = true;
+    stop.abort();
+  });
+  const helpers = [
+    yield* fork(relayProgress, steps),
+    yield* fork(function* () {
+      yield* until(isCalledOff);
+      stop.abort();
+    }),
+  ];
+  try {
+    return yield* call(() => device.media.produce(work, steps.put, stop.signal));
+  } catch (error) {
+    if (suspended) {
+      return null;
+    }
+    throw error;
+  } finally {
+    stopListening();
+    yield* cancel(helpers);
+  }
+}
+
+function* produce(device: Device, job: RunningJob, work: Work) {
+  try {
+    for (;;) {
+      yield* call(() => device.presence.resumed());
+      const made = yield* produceOnce(device, work);
+      if (made) {
+        return doneJob(job, made);
+      }
+      yield* put(orderRestarted());
+    }
+  } catch (error) {
+    return stoppedJob(job, asFailure(error).code);
+  }
+}
+
+/** The facts of the order at hand, which may still be being read. */
+function* awaitSource() {
+  const found = yield* until(state => {
+    const order = selectOrderAtHand(state);
+    return isCalledOff(state) ? 'CANCELLED' : (order?.source ?? order?.code);
+  });
+  if (typeof found === 'string') {
+    throw new Failure(found);
+  }
+  return found;
+}
+
+function* prepare(device: Device, { request, video }: Order, source: Facts) {
+  const [freeBytes, onDisk] = yield* call(() =>
+    Promise.all([device.files.freeBytes(), device.files.listOutputs()]),
+  );
+  const { prefs, history } = yield* currentState();
+  const listed = Object.values(history).filter(ownsFile);
+  return prepareJob({
+    source,
+    request,
+    freeBytes,
+    sourceName: prefs.keepNamePrefix ? video.name : null,
+    at: new Date(),
+    taken: [...Object.keys(onDisk), ...listed.map(job => job.outputName)],
+  });
+}
+
+/** Takes one order to its end, and gives the code of a failure. The caller stores the last change. */
+export function* runOrder({ device, flush }: Services, order: Order, queued: QueuedJob) {
+  const { id, video } = order;
+  yield* put(orderBegan({ id, at: Date.now() }));
+  try {
+    const { plan, outputName } = yield* prepare(device, order, yield* awaitSource());
+    const job = runningJob(queued, plan, outputName);
+    yield* put(jobsRecorded([job]));
+    yield* call(flush);
+    const ended = yield* produce(device, job, { jobId: id, video, plan, outputName });
+    yield* put(jobsRecorded([ended]));
+    return ended.status === 'failed' ? ended.errorCode : null;
+  } catch (error) {
+    const { code } = asFailure(error);
+    if (code === 'CANCELLED' || canRetry(code)) {
+      yield* put(jobsRecorded([stoppedJob(queued, code)]));
+    } else {
+      yield* put(jobsRemoved([id]));
+      yield* put(orderRefused({ id, name: video.name, code }));
+    }
+    return code;
+  }
+}
