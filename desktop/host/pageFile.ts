@@ -24,7 +24,7 @@ export class PageFile {
     for (let at = first; at < this.sizeBytes; at += PIECE_BYTES) {
       const piece = this.piece(at);
       // Most readers want a header or one frame. Only those who go on are read ahead for.
-      const ahead = Math.min(MOST_AHEAD, Math.floor((at - first) / PIECE_BYTES / 2));
+      const ahead = Math.min(MOST_AHEAD, Math.floor((at - first) / PIECE_BYTES / 4));
       for (let next = 1; next <= ahead && at + next * PIECE_BYTES < this.sizeBytes; next += 1) {
         this.piece(at + next * PIECE_BYTES);
       }

@@ -9,7 +9,7 @@ import { engine } from '../../src/utils/device/engine';
 import { files } from '../../src/utils/device/files';
 import { AWKWARD } from './awkwardName';
 
-const { disk, ffmpegKit, pickers } = phone;
+const { disk, ffmpegKit, grants } = phone;
 const ignore = () => {};
 const open = url => ['-v', 'warning', '-protocol_whitelist', 'file,ffkitsaf', '-i', url];
 const decode = url => [...open(url), '-f', 'null', '-'];
@@ -36,7 +36,7 @@ beforeEach(async () => {
 });
 
 test('each session gets a new address for the same content:// file', async () => {
-  const uri = pickers.grant(clip);
+  const uri = grants.give(clip);
   const exits = [
     await engine.probe(uri, listPackets, ignore).exit,
     await engine.run(uri, decode, ignore).exit,
@@ -48,9 +48,9 @@ test('each session gets a new address for the same content:// file', async () =>
   expect((await engine.run(clip, () => decode(usedAddress), ignore).exit).code).not.toBe(0);
 });
 
-test('a content:// file that is no longer granted is unreadable', async () => {
+test('a content:// file that is no longer granted is gone', async () => {
   const { exit } = engine.probe('content://media/revoked', listPackets, ignore);
-  await expect(exit).rejects.toMatchObject({ code: 'UNREADABLE' });
+  await expect(exit).rejects.toMatchObject({ code: 'SOURCE_GONE' });
 });
 
 test('without FFmpegKitNext the engine is unavailable', async () => {
@@ -91,12 +91,12 @@ test('positions are never negative, the log is its tail, and no code is a failur
   expect(exit).toEqual({ code: 1, log: log.slice(-4096) });
 });
 
-test('a long session outlives more short ones than the library remembers', async () => {
+test('a long session outlives more short ones than the library remembers by default, and none is kept', async () => {
   const long = engine.run(clip, decodeForEver, ignore);
-  for (let n = 0; n < 11; n++) {
+  for (let n = 0; n < 20; n++) {
     await engine.probe(clip, listPackets, ignore).exit;
   }
-  expect([...ffmpegKit.history.values()]).toMatchObject([{ program: 'ffmpeg' }]);
+  expect(ffmpegKit.running()).toMatchObject([{ program: 'ffmpeg' }]);
   long.cancel();
   await long.exit;
   expect(ffmpegKit.history.size).toBe(0);

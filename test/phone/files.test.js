@@ -25,6 +25,11 @@ describe.each(['android', 'ios'])('files on %s', os => {
     expect(disk.resolveUrl(files.thumbnailUrl('job-1'))).toBe(thumbnailPath('job-1'));
   });
 
+  test('thumbnails are listed by their jobs', async () => {
+    fs.writeFileSync(thumbnailPath('job-1'), 'x');
+    expect(await files.listThumbnails()).toEqual(['job-1']);
+  });
+
   test('removing takes only what is named, and succeeds a second time', async () => {
     for (const file of [outputPath(NAME), outputPath('other.mp4'), thumbnailPath('job-1')]) {
       fs.writeFileSync(file, 'x');

@@ -4,7 +4,7 @@ import { files } from '../../src/utils/device/files';
 import { picker } from '../../src/utils/device/picker';
 import { AWKWARD } from './awkwardName';
 
-const { disk, pickers } = phone;
+const { disk, grants, pickers } = phone;
 const NAME = `${AWKWARD}.mov`;
 // The picker never looks inside a file, so any will do.
 const FILE = __filename;
@@ -15,7 +15,17 @@ async function launch(os) {
   await files.prepare();
 }
 
-const pick = origin => picker.pick(origin, () => {});
+// The app remembers what it holds, so each test gives back what it has picked.
+const everPicked = [];
+afterEach(() => Promise.all(everPicked.splice(0).map(picker.release)));
+
+async function pickSeveral(origin, wish, onChosen = () => {}) {
+  const picked = await picker.pick({ origin, several: true, sound: false, ...wish }, onChosen);
+  everPicked.push(...picked.filter(({ uri }) => uri));
+  return picked;
+}
+const pick = async origin => (await pickSeveral(origin, { several: false }))[0];
+const held = () => [...grants.lasting, ...grants.openUrls];
 
 describe.each([
   ['android', 'files'],
@@ -28,12 +38,27 @@ describe.each([
     const onChosen = jest.fn();
     pickers.choose(FILE, NAME);
     expect(picker.origins).toContain(origin);
-    expect((await picker.pick(origin, onChosen)).name).toBe(NAME);
+    expect(await pickSeveral(origin, {}, onChosen)).toMatchObject([{ name: NAME }]);
     expect(onChosen).toHaveBeenCalledTimes(1);
   });
 
-  test('gives null when the user backs out', async () => {
-    expect(await pick(origin)).toBeNull();
+  test('gives none when the user backs out', async () => {
+    expect(await pickSeveral(origin)).toEqual([]);
+  });
+
+  test('gives several in order, and holds nothing once all are released', async () => {
+    const names = ['a.mov', 'b.mov', 'c.mov'];
+    names.forEach(name => pickers.choose(FILE, name));
+    const videos = await pickSeveral(origin);
+    expect(videos.map(({ name }) => name)).toEqual(names);
+    expect(new Set(videos.map(({ uri }) => uri)).size).toBe(3);
+    await Promise.all(videos.map(picker.release));
+    expect([disk.appFiles(), held()]).toEqual([[], []]);
+  });
+
+  test('gives one to a tool that takes one', async () => {
+    ['a.mov', 'b.mov'].forEach(name => pickers.choose(FILE, name));
+    expect(await pickSeveral(origin, { several: false })).toHaveLength(1);
   });
 
   test('gives a name with a separate accent in composed form', async () => {
@@ -47,19 +72,57 @@ describe.each([
     await picker.release(video);
     await picker.release(video);
     expect(disk.appFiles()).toEqual([]);
-    expect(pickers.openUrls.size).toBe(0);
+    expect(held()).toEqual([]);
     expect(fs.readFileSync(original, 'utf8')).toBe(CONTENT);
   });
 });
 
-test('Android reads the original through its content address, with no copy', async () => {
-  await launch('android');
-  const original = pickers.choose(FILE, NAME);
-  const video = await pick('files');
-  expect(picker.origins).toEqual(['files']);
-  expect(pickers.grants.get(video.uri)).toBe(original);
-  expect(video.previewUrl).toBe(video.uri);
-  expect(disk.appFiles()).toEqual([]);
+describe.each(['android', 'ios'])('Files on %s', os => {
+  beforeEach(() => launch(os));
+
+  test('offers sound only to a tool that takes it', async () => {
+    await pickSeveral('files');
+    await pickSeveral('files', { sound: true });
+    expect(pickers.asked.map(({ type }) => type)).toEqual([['video/*'], ['video/*', 'audio/*']]);
+  });
+
+  test('keeps access to a file that was picked twice until both picks are released', async () => {
+    const original = pickers.choose(FILE, NAME);
+    const first = await pick('files');
+    pickers.chooseAgain(original);
+    const second = await pick('files');
+    await picker.release(first);
+    expect(held()).toEqual([second.previewUrl]);
+    await picker.release(second);
+    expect(held()).toEqual([]);
+  });
+});
+
+describe('on Android', () => {
+  beforeEach(() => launch('android'));
+
+  test('the original is read through its content address, also after the activity has ended', async () => {
+    const original = pickers.choose(FILE, NAME);
+    const video = await pick('files');
+    grants.endActivity();
+    expect(picker.origins).toEqual(['files']);
+    expect(grants.open(video.uri)).toBe(original);
+    expect(video.previewUrl).toBe(video.uri);
+    expect(disk.appFiles()).toEqual([expect.stringMatching(/\/access$/)]);
+  });
+
+  test('a video whose name cannot be read is still taken', async () => {
+    pickers.choose(FILE, NAME, 'undeliverable');
+    expect(await pick('files')).toMatchObject({ name: 'video', uri: expect.any(String) });
+  });
+
+  test('the launch after a crash gives up the access that was still held', async () => {
+    ['a.mov', 'b.mov'].forEach(name => pickers.choose(FILE, name));
+    await pickSeveral('files');
+    expect(held()).toHaveLength(2);
+    await phone.relaunched(() => require('../../src/utils/device/files')).files.prepare();
+    expect([held(), disk.appFiles()]).toEqual([[], []]);
+  });
 });
 
 describe('on iOS', () => {
@@ -90,10 +153,37 @@ describe('on iOS', () => {
     expect(fs.readFileSync(second.uri, 'utf8')).toBe(CONTENT);
   });
 
-  test('a video that Photos cannot deliver is unreadable, and the next pick works', async () => {
-    pickers.chooseUndeliverable();
-    await expect(pick('photos')).rejects.toMatchObject({ code: 'UNREADABLE' });
-    pickers.choose(FILE, NAME);
-    expect((await pick('photos')).name).toBe(NAME);
+  test('of two videos of one name from Photos, one is taken and the other is named', async () => {
+    [NAME, 'other.mov', NAME].forEach(name => pickers.choose(FILE, name));
+    const picked = await pickSeveral('photos');
+    expect(picked).toMatchObject([{ name: NAME }, { name: 'other.mov' }, { name: NAME }]);
+    expect(picked.map(({ code }) => code)).toEqual([undefined, undefined, 'SAME_NAME']);
+    expect(disk.appFiles()).toHaveLength(2);
+  });
+
+  test('Photos copies no more videos than a pick may hold', async () => {
+    await pickSeveral('photos');
+    expect(pickers.asked).toMatchObject([{ selectionLimit: 200 }]);
+  });
+
+  test.each(['undeliverable', 'no type'])(
+    'a pick from Photos that is spoilt by a video that is %s is refused, leaves no copy, and the next works',
+    async fault => {
+      pickers.choose(FILE, 'good.mov');
+      pickers.choose(FILE, 'bad.mov', fault);
+      const picked = await pickSeveral('photos');
+      expect(new Set(picked.map(({ code }) => code))).toEqual(new Set(['SOURCE_GONE']));
+      expect(disk.appFiles()).toEqual([]);
+      pickers.choose(FILE, NAME);
+      expect((await pick('photos')).name).toBe(NAME);
+    },
+  );
+
+  test('a file that Files cannot open is named, and holds up no other', async () => {
+    pickers.choose(FILE, 'bad.mov', 'undeliverable');
+    pickers.choose(FILE, 'good.mov');
+    const [bad, good] = await pickSeveral('files');
+    expect(bad).toEqual({ name: 'bad.mov', code: 'SOURCE_GONE' });
+    expect(held()).toEqual([good.previewUrl]);
   });
 });

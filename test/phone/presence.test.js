@@ -6,8 +6,14 @@ const { notifications, screen } = phone;
 const REPORT = { title: 'Done', body: 'Tom & Jerry <b>.mp4 is 45% smaller.' };
 const shown = () => [...notifications.shown.values()].map(({ title, body }) => ({ title, body }));
 
-async function begin(name = 'holiday.mp4') {
-  presence.begin(name);
+const activity = (percent, sourceName = 'holiday.mp4', title = 'Converting') => ({
+  title,
+  sourceName,
+  percent,
+});
+
+async function begin(name) {
+  presence.begin(activity(0, name));
   await settle();
 }
 
@@ -68,17 +74,28 @@ describe('on Android', () => {
 
   test('a burst of progress shows only its last figure', async () => {
     await begin();
-    [1, 2, 3, 40].forEach(presence.progress);
+    [1, 2, 3, 40].forEach(percent => presence.progress(activity(percent)));
     await settle();
     expect(notifications.serviceCalls).toEqual(['start', 'update']);
     expect(notifications.service.notification.android.progress).toEqual({ max: 100, current: 40 });
   });
 
+  test("one service spans a queue, and speaks of the tool and of each video's turn", async () => {
+    await begin();
+    presence.progress(activity(0, 'second.mp4', 'Converting 2 of 200'));
+    await settle();
+    expect(notifications.serviceCalls).toEqual(['start', 'update']);
+    expect(notifications.service.notification).toMatchObject({
+      title: 'Converting 2 of 200, 0%',
+      body: 'second.mp4',
+    });
+  });
+
   test('progress around the end does not start the service again', async () => {
     await begin();
-    presence.progress(99);
+    presence.progress(activity(99));
     const ended = presence.end(null);
-    presence.progress(100);
+    presence.progress(activity(100));
     await ended;
     await settle();
     expect(notifications.serviceCalls).toEqual(['start', 'stop']);
@@ -139,13 +156,14 @@ describe('on iOS', () => {
 
   test('encoding resumes on return, and a notice says so until then', async () => {
     const onResumed = jest.fn();
-    await begin('a&b.mov');
+    await begin();
+    presence.progress(activity(10, 'a&b.mov', 'Converting 2 of 3'));
     phone.setAppState('background');
     presence.resumed().then(onResumed);
     await settle();
     expect(onResumed).not.toHaveBeenCalled();
     expect(shown()).toEqual([
-      { title: 'Compression paused', body: 'Open the app to go on with a&b.mov.' },
+      { title: 'Paused: Converting 2 of 3', body: 'Open the app to go on with a&b.mov.' },
     ]);
 
     phone.setAppState('active');

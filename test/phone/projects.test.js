@@ -75,6 +75,15 @@ describe('the Android project', () => {
     expect(elements(MAIN, 'application')).toMatchObject([{ allowBackup: 'false' }]);
   });
 
+  test('is in the share sheet for one video or several, and opens no link', () => {
+    expect(elements(MAIN, 'action').map(({ name }) => name.split('.').pop())).toEqual([
+      'MAIN',
+      'SEND',
+      'SEND_MULTIPLE',
+    ]);
+    expect(elements(MAIN, 'data')).toEqual([{ mimeType: 'video/*' }]);
+  });
+
   test('shares from the outputs folder alone', () => {
     const file = 'android/app/src/main/res/xml/share_download_paths.xml';
     expect(elements(file, '[a-z-]+-path')).toEqual([{ name: 'outputs', path: 'outputs/' }]);
@@ -99,6 +108,11 @@ describe('the iOS project', () => {
     // The App Store wants the camera explained because image-picker links it. The app never asks.
     expect(uses.map(([, use]) => use)).toEqual(['Camera', 'PhotoLibraryAdd', 'PhotoLibrary']);
     uses.forEach(([, , sentence]) => expect(sentence).toMatch(/^Video Compressor .+\.$/));
+  });
+
+  test('opens videos, as copies in its Inbox', () => {
+    expect(info).toMatch(/LSItemContentTypes<\/key>\s*<array>\s*<string>public.movie</);
+    expect(info).toMatch(/LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/);
   });
 
   test('keeps its files to itself and its history out of backups', () => {

@@ -13,12 +13,38 @@ beforeEach(async () => {
   fs.writeFileSync(outputPath(NAME), 'video');
 });
 
-test('the sheet gets the output itself, as a video', async () => {
-  await share(NAME);
-  expect(phone.shareSheet.opened).toEqual([{ file: outputPath(NAME), type: 'video/mp4' }]);
+test.each([
+  ['mp4', 'video/mp4'],
+  ['mkv', 'video/x-matroska'],
+  ['avi', 'video/x-msvideo'],
+  ['mov', 'video/quicktime'],
+  ['webm', 'video/webm'],
+  ['mp3', 'audio/mpeg'],
+])('the sheet gets an output in %s itself, as %s', async (extension, type) => {
+  const name = `${AWKWARD}.${extension}`;
+  fs.writeFileSync(outputPath(name), 'x');
+  await share([name]);
+  expect(phone.shareSheet.opened).toEqual([{ files: [outputPath(name)], type, asSeveral: false }]);
+});
+
+test.each([
+  ['b.mp4', 'video/mp4'],
+  ['b.webm', 'video/*'],
+  ['b.mp3', '*/*'],
+])('an MP4 and %s go in one sheet, as %s', async (other, type) => {
+  fs.writeFileSync(outputPath(other), 'x');
+  await share([NAME, other]);
+  expect(phone.shareSheet.opened).toEqual([
+    { files: [NAME, other].map(outputPath), type, asSeveral: true },
+  ]);
+});
+
+test('a missing output opens no sheet', async () => {
+  await expect(share([NAME, 'gone.mp4'])).rejects.toMatchObject({ code: 'ENOENT' });
+  expect(phone.shareSheet.opened).toEqual([]);
 });
 
 test('closing the sheet is not a failure', async () => {
   phone.shareSheet.dismiss = true;
-  await expect(share(NAME)).resolves.toBeUndefined();
+  await expect(share([NAME])).resolves.toBeUndefined();
 });

@@ -1,13 +1,12 @@
 import { readFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { releaseLongTermAccess, releaseSecureAccess } from '@react-native-documents/picker';
-import { RUN } from './folders';
+import { remove, RUN } from './folders';
 
 /** How many picks need each file of another app's. The system counts two picks of a file as one. */
 const holders = new Map<string, number>();
 
 /** Android's long-term access outlives a crash, so each run notes what it has asked for. */
 const noteIn = (run: string) => `${run}/access`;
-const noted = new Set<string>();
 
 export function holdAccess(url: string): void {
   holders.set(url, (holders.get(url) ?? 0) + 1);
@@ -20,13 +19,15 @@ export async function releaseAccess(url: string): Promise<void> {
   } else if (holders.delete(url)) {
     // Each does nothing on the other platform.
     await Promise.all([releaseSecureAccess([url]), releaseLongTermAccess([url])]);
+    if (holders.size === 0) {
+      await remove(noteIn(RUN));
+    }
   }
 }
 
 /** Never rejects: a full disk is no reason to refuse a pick. */
 export async function noteLongTermAccess(urls: string[]): Promise<void> {
-  urls.forEach(url => noted.add(url));
-  await Promise.allSettled([writeFile(noteIn(RUN), [...noted].join('\n'))]);
+  await Promise.allSettled([writeFile(noteIn(RUN), [...holders.keys(), ...urls].join('\n'))]);
 }
 
 /** Gives up what an earlier run still held. Rejects if that run noted nothing. */

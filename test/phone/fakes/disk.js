@@ -4,13 +4,15 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { Platform } = require('react-native');
+const { grants } = require('./grants');
 
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'phone-'));
+const container = path.join(root, 'com.videocompressorconverter');
 
 const disk = {
   /** The app's own folders. */
-  documents: path.join(root, 'documents'),
-  temporary: path.join(root, 'tmp'),
+  documents: path.join(container, 'documents'),
+  temporary: path.join(container, 'tmp'),
   /** Outside the app: where the user's videos are. */
   user: path.join(root, 'user'),
   freeBytes: 0,
@@ -19,9 +21,16 @@ const disk = {
   /** Every file that the app holds, relative to its container. */
   appFiles: () =>
     fs
-      .readdirSync(root, { recursive: true })
-      .filter(name => !name.startsWith('user') && fs.statSync(path.join(root, name)).isFile())
+      .readdirSync(container, { recursive: true })
+      .filter(name => !fs.lstatSync(path.join(container, name)).isDirectory())
       .sort(),
+
+  /** Gives the user a copy of a file, in a folder of its own, and returns its path. */
+  userFile(source, name = path.basename(source)) {
+    const file = path.join(fs.mkdtempSync(path.join(disk.user, 'album-')), name);
+    fs.copyFileSync(source, file);
+    return file;
+  },
 
   /** The file that `Uri.parse` or `NSURL` would find: `#` and `?` end the path, and `%` is decoded. */
   resolveUrl(url) {
@@ -47,7 +56,8 @@ const disk = {
 const plain = file => file.replace(/^file:\/\//, '');
 
 function describe(file) {
-  const stats = fs.statSync(file);
+  // iOS describes a symbolic link itself.
+  const stats = (Platform.OS === 'ios' ? fs.lstatSync : fs.statSync)(file);
   return { size: stats.size, isFile: () => stats.isFile(), isDirectory: () => stats.isDirectory() };
 }
 
@@ -59,6 +69,7 @@ disk.library = {
   stat: async file => describe(plain(file)),
   unlink: async file => fs.rmSync(plain(file), { recursive: true }),
   writeFile: async (file, text) => fs.writeFileSync(plain(file), text),
+  readFile: async file => fs.readFileSync(plain(file), 'utf8'),
   getFSInfo: async () => ({ freeSpace: disk.freeBytes, totalSpace: 128e9 }),
 
   async mkdir(folder, options = {}) {
@@ -85,7 +96,8 @@ disk.library = {
   },
 
   async read(file, length, position, encoding) {
-    const bytes = fs.readFileSync(plain(file)).subarray(position, position + length);
+    const real = file.startsWith('content://') ? grants.open(file) : plain(file);
+    const bytes = fs.readFileSync(real).subarray(position, position + length);
     if (Platform.OS === 'android' && bytes.length === 0) {
       throw new Error('length=0; regionStart=0; regionLength=-1');
     }

@@ -1,20 +1,23 @@
 // A stand-in for FFmpegKitNext's JavaScript API that runs the `ffmpeg` and `ffprobe` on PATH.
 // As on a phone, a session's id comes late, a cancel before its thread has started is forgotten,
 // ffprobe cannot be cancelled, and an address for a `content://` file is good for one use.
+// It is version 8.1.0 in a default build: there is no `deleteSession`, and a profile is a number.
 
 const { spawn } = require('node:child_process');
+const fs = require('node:fs');
 const path = require('node:path');
 const { createInterface } = require('node:readline');
 // These go on under Jest's fake timers.
 const { setTimeout: sleep } = require('node:timers/promises');
 const { NativeModules } = require('react-native');
-const { pickers } = require('./pickers');
+const { grants } = require('./grants');
 
-const HISTORY_SIZE = 10;
 const CANCELLED = 255;
+const PROFILES = { LC: 1, 'HE-AAC': 4, 'HE-AACv2': 28, 'Constrained Baseline': 578, High: 100 };
 
 const addresses = new Map();
 let lastId = 0;
+let historySize = 10;
 
 const ffmpegKit = {
   /**
@@ -34,6 +37,9 @@ const ffmpegKit = {
   /** The sessions that the library still holds in memory, by id. */
   history: new Map(),
 
+  /** The most sessions that were under way at one time. */
+  mostAtOnce: 0,
+
   running: () => ffmpegKit.sessions.filter(({ state }) => state !== 'ended'),
 
   /** As in an app that was built without the package. */
@@ -46,9 +52,16 @@ const ffmpegKit = {
       session.state = 'ended';
       session.child?.kill('SIGKILL');
     }
-    Object.assign(ffmpegKit, { script: () => {}, idDelayMs: 5, startDelayMs: 5, sessions: [] });
+    Object.assign(ffmpegKit, {
+      script: () => {},
+      idDelayMs: 5,
+      startDelayMs: 5,
+      sessions: [],
+      mostAtOnce: 0,
+    });
     ffmpegKit.history.clear();
     addresses.clear();
+    historySize = 10;
     NativeModules.FFmpegKitReactNativeModule = {};
   },
 };
@@ -88,12 +101,24 @@ function runProgram(session, args, sendPosition) {
   });
 }
 
+function numberProfiles(args) {
+  const report = args.includes('-o') && args[args.indexOf('-o') + 1];
+  if (report && fs.existsSync(report)) {
+    const numbered = fs
+      .readFileSync(report, 'latin1')
+      .replace(/\|profile=(?!unknown)([^|\n]+)/g, (_, name) => `|profile=${PROFILES[name] ?? 0}`);
+    fs.writeFileSync(report, numbered, 'latin1');
+  }
+}
+
 async function perform(session, sendPosition) {
   const { program, args } = session;
   const act = (await ffmpegKit.script({ program, args })) ?? { args };
   session.state = 'running';
   if (act.args) {
-    return runProgram(session, act.args, sendPosition);
+    const code = await runProgram(session, act.args, sendPosition);
+    numberProfiles(act.args);
+    return code;
   }
   act.positionsMs?.forEach(sendPosition);
   session.log = act.log ?? '';
@@ -118,8 +143,9 @@ const executor = program => async (args, onComplete, onLog, onStatistics) => {
   const id = ++lastId;
   const session = { id, program, args, state: 'queued', code: null, log: '' };
   ffmpegKit.sessions.push(session);
+  ffmpegKit.mostAtOnce = Math.max(ffmpegKit.mostAtOnce, ffmpegKit.running().length);
   ffmpegKit.history.set(id, session);
-  if (ffmpegKit.history.size > HISTORY_SIZE) {
+  if (ffmpegKit.history.size > historySize) {
     ffmpegKit.history.delete(ffmpegKit.history.keys().next().value);
   }
   const handle = {
@@ -155,14 +181,17 @@ ffmpegKit.library = {
   FFprobeKit: { executeWithArgumentsAsync: executor('ffprobe') },
   FFmpegKitConfig: {
     async disableLogs() {},
-    async deleteSession(id) {
-      ffmpegKit.history.delete(id);
+    async setSessionHistorySize(size) {
+      if (size >= 1000) {
+        throw new Error('Session history size must not exceed the hard limit!');
+      }
+      historySize = size;
+    },
+    async clearSessions() {
+      ffmpegKit.history.clear();
     },
     async getSafParameterForRead(uri) {
-      const file = pickers.grants.get(uri);
-      if (!file) {
-        throw new Error(`SecurityException: Permission Denial: reading ${uri}`);
-      }
+      const file = grants.open(uri);
       const address = `ffkitsaf:${++lastId}${path.extname(file)}`;
       addresses.set(address, file);
       return address;

@@ -6,6 +6,8 @@ const { AppState, NativeModules, Platform } = require('react-native');
 const { asyncStorage } = require('./asyncStorage');
 const { disk } = require('./disk');
 const { ffmpegKit } = require('./ffmpegKit');
+const { grants } = require('./grants');
+const { otherApps } = require('./otherApps');
 const { notifications } = require('./notifications');
 const { photos } = require('./photos');
 const { pickers } = require('./pickers');
@@ -48,7 +50,9 @@ const phone = {
   asyncStorage,
   disk,
   ffmpegKit,
+  grants,
   notifications,
+  otherApps,
   photos,
   pickers,
   screen,
@@ -62,9 +66,29 @@ const phone = {
     });
     AppState.currentState = 'active';
     screen.keptAwake = false;
-    [ffmpegKit, asyncStorage, disk, notifications, photos, pickers, shareSheet].forEach(fake =>
-      fake.reset(),
-    );
+    stateListeners.clear();
+    [
+      ffmpegKit,
+      asyncStorage,
+      disk,
+      grants,
+      notifications,
+      otherApps,
+      photos,
+      pickers,
+      shareSheet,
+    ].forEach(fake => fake.reset());
+  },
+
+  /** What `load` requires starts anew, on the same phone, as after a crash. */
+  relaunched(load) {
+    const reactNative = require('react-native');
+    let loaded;
+    jest.isolateModules(() => {
+      jest.doMock('react-native', () => reactNative);
+      loaded = load();
+    });
+    return loaded;
   },
 
   /** 'active', 'inactive' or 'background'. */

@@ -60,15 +60,19 @@ photos.cameraRoll = {
       if (oldAndroid && !granted.has(WRITE_EXTERNAL_STORAGE)) {
         throw new Error('Album Directory not created. Did you request WRITE_EXTERNAL_STORAGE?');
       }
+      if (ios && !/\.(mp4|mov)$/.test(file)) {
+        throw new Error('PHPhotosErrorDomain error 3302');
+      }
       if (ios && album && photos.access !== 'granted') {
         throw new Error('An album needs full access');
       }
       // The entry is made before the file is read, and is read back afterwards.
       const entry = { name: path.basename(file), album, sizeBytes: 0 };
-      photos.saved.push(entry);
+      photos.saved.push(file.endsWith('.mp3') ? Object.assign(entry, { under: 'Images' }) : entry);
       entry.sizeBytes = fs.statSync(file).size;
-      if (ios ? !granted.has(PHOTO_LIBRARY) : oldAndroid && !granted.has(READ_EXTERNAL_STORAGE)) {
-        throw new Error('E_UNABLE_TO_SAVE');
+      if (ios ? !granted.has(PHOTO_LIBRARY) : oldAndroid) {
+        const message = ios ? 'Access denied' : 'no such column: orientation (code 1)';
+        throw Object.assign(new Error(message), { code: 'E_UNABLE_TO_SAVE' });
       }
       return { node: {} };
     },

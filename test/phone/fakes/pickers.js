@@ -5,98 +5,137 @@ const path = require('node:path');
 const { pathToFileURL } = require('node:url');
 const { Platform } = require('react-native');
 const { disk } = require('./disk');
+const { grants } = require('./grants');
 
-let choice = null;
+/** `{ file, fault }` for each video of the next pick. With none, the user backs out. */
+let choices = [];
+let destination = null;
 
 const pickers = {
-  /** The file behind each `content://` address that Android has granted. */
-  grants: new Map(),
-  /** The URLs that iOS has opened for the app, and that it has not released. */
-  openUrls: new Set(),
+  /** The options of each sheet that was opened. */
+  asked: [],
 
-  /** The next pick chooses a copy of this file. Returns the path of the user's original. */
-  choose(file, name = path.basename(file)) {
-    choice = path.join(disk.user, name);
-    fs.copyFileSync(file, choice);
-    return choice;
+  /**
+   * Adds a copy of this file to the next pick, and returns the path of the user's original. `fault`
+   * is 'undeliverable' for one that iCloud cannot deliver, or 'no type' for one that is no movie.
+   */
+  choose(source, name = path.basename(source), fault = null) {
+    const file = disk.userFile(source, name);
+    choices.push({ file, fault });
+    return file;
   },
 
-  /** The next pick from Photos chooses a video that iCloud cannot deliver. */
-  chooseUndeliverable() {
-    choice = 'undeliverable';
-  },
+  /** Adds one of the user's own files to the next pick. */
+  chooseAgain: file => choices.push({ file }),
 
-  /** A `content://` address for a file, as a pick on Android gives. */
-  grant(file) {
-    const uri = `content://com.android.externalstorage.documents/document/${encodeURIComponent(`primary:${file}`)}`;
-    pickers.grants.set(uri, file);
-    return uri;
+  /** The next save to Files goes to a new folder, which is returned. Android may report `error`. */
+  chooseDestination(error = null) {
+    destination = { folder: fs.mkdtempSync(path.join(disk.user, 'saved-')), error };
+    return destination.folder;
   },
 
   reset() {
-    choice = null;
-    pickers.grants.clear();
-    pickers.openUrls.clear();
+    choices = [];
+    destination = null;
+    pickers.asked = [];
   },
 };
 
-/** With nothing chosen, the user backs out. */
-function takeChoice() {
-  const taken = choice;
-  choice = null;
-  return taken;
-}
+const backedOut = () => Object.assign(new Error('user canceled'), { code: 'OPERATION_CANCELED' });
 
 function copyToTemporary(file) {
   const copy = path.join(disk.temporary, path.basename(file));
-  fs.copyFileSync(file, copy);
+  // The library ignores a copy that fails.
+  if (fs.existsSync(disk.temporary)) {
+    fs.copyFileSync(file, copy);
+  }
   return pathToFileURL(copy).href;
+}
+
+function openDocument({ file, fault }, { mode = 'import', requestLongTermAccess }) {
+  const name = path.basename(file);
+  if (Platform.OS === 'android') {
+    const uri = grants.give(file);
+    if (requestLongTermAccess) {
+      grants.lasting.add(uri);
+    }
+    return fault ? { uri, name: null, error: 'Could not read file metadata' } : { uri, name };
+  }
+  const uri = mode === 'import' ? copyToTemporary(file) : pathToFileURL(file).href;
+  grants.openUrls.add(uri);
+  return fault ? { uri, name: null, error: 'The file couldn’t be opened.' } : { uri, name };
 }
 
 pickers.documentPicker = {
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => typeof error === 'object' && error !== null && 'code' in error,
-  types: { video: 'video/*' },
+  types: { video: 'video/*', audio: 'audio/*' },
 
-  async pick({ mode = 'import' }) {
-    const file = takeChoice();
-    if (!file) {
-      throw Object.assign(new Error('user canceled'), { code: 'OPERATION_CANCELED' });
+  async pick(options) {
+    pickers.asked.push(options);
+    const chosen = choices.splice(0).slice(0, options.allowMultiSelection ? undefined : 1);
+    if (chosen.length === 0) {
+      throw backedOut();
     }
-    const name = path.basename(file);
-    if (Platform.OS === 'android') {
-      return [{ uri: pickers.grant(file), name }];
-    }
-    if (mode === 'import') {
-      return [{ uri: copyToTemporary(file), name }];
-    }
-    const uri = pathToFileURL(file).href;
-    pickers.openUrls.add(uri);
-    return [{ uri, name }];
+    return chosen.map(choice => openDocument(choice, options));
   },
 
-  releaseSecureAccess: async uris => uris.forEach(uri => pickers.openUrls.delete(uri)),
+  releaseSecureAccess: async uris => uris.forEach(uri => grants.openUrls.delete(uri)),
+  releaseLongTermAccess: async uris => uris.forEach(uri => grants.lasting.delete(uri)),
+
+  async saveDocuments(options) {
+    const { sourceUris, mimeType, fileName, copy } = options;
+    const android = Platform.OS === 'android';
+    pickers.asked.push(options);
+    if (android && !mimeType) {
+      throw new Error('MIME type could not be determined from the URI');
+    }
+    if (!destination) {
+      throw backedOut();
+    }
+    const { folder, error } = destination;
+    destination = null;
+    const source = disk.resolveUrl(sourceUris[0]);
+    const name = android ? (fileName ?? '(invalid)') : path.basename(source);
+    const target = path.join(folder, name);
+    if (android) {
+      // The system's sheet makes the file, before the library opens ours.
+      fs.writeFileSync(target, '');
+    }
+    if (!error?.startsWith('No ')) {
+      (android || copy ? fs.copyFileSync : fs.renameSync)(source, target);
+    }
+    return [{ uri: pathToFileURL(target).href, name, error }];
+  },
 };
 
 pickers.imagePicker = {
-  async launchImageLibrary({ assetRepresentationMode }) {
+  async launchImageLibrary(options) {
     if (Platform.OS === 'android') {
       throw new TypeError("Cannot read property 'launchImageLibrary' of null");
     }
-    const file = takeChoice();
-    if (!file) {
+    pickers.asked.push(options);
+    const { assetRepresentationMode, selectionLimit = 1 } = options;
+    const chosen = choices.splice(0).slice(0, selectionLimit || undefined);
+    if (chosen.length === 0) {
       return { didCancel: true };
     }
-    if (file === 'undeliverable') {
-      // With no name to append, the library takes the temporary folder itself for its copy.
-      fs.rmSync(disk.temporary, { recursive: true });
-      return { assets: [{ uri: pathToFileURL(disk.temporary).href }] };
-    }
-    const uri = copyToTemporary(file);
-    if (assetRepresentationMode !== 'current') {
-      fs.writeFileSync(disk.resolveUrl(uri), 'encoded again by Photos');
-    }
-    return { assets: [{ uri, fileName: path.basename(file) }] };
+    const assets = chosen.map(({ file, fault }) => {
+      if (fault === 'no type') {
+        return null;
+      }
+      if (fault === 'undeliverable') {
+        // With no name to append, the library takes the temporary folder itself for its copy.
+        fs.rmSync(disk.temporary, { recursive: true });
+        return { uri: pathToFileURL(disk.temporary).href };
+      }
+      const uri = copyToTemporary(file);
+      if (assetRepresentationMode !== 'current') {
+        fs.writeFileSync(disk.resolveUrl(uri), 'encoded again by Photos');
+      }
+      return { uri, fileName: path.basename(file) };
+    });
+    return assets.includes(null) ? { errorCode: 'others' } : { assets };
   },
 };
 

@@ -1,10 +1,9 @@
 // react-native-share.
 
-const fs = require('node:fs');
 const { disk } = require('./disk');
 
 const shareSheet = {
-  /** `{ file, type }` for each sheet that was opened. */
+  /** `{ files, type, asSeveral }` for each sheet that was opened. */
   opened: [],
   /** Whether the user closes the sheet without sharing. */
   dismiss: false,
@@ -15,10 +14,10 @@ const shareSheet = {
 shareSheet.library = {
   __esModule: true,
   default: {
-    async open({ url, type, failOnCancel = true }) {
-      const file = disk.resolveUrl(url);
-      fs.accessSync(file);
-      shareSheet.opened.push({ file, type });
+    async open({ url, urls, type, failOnCancel = true }) {
+      // The library does not look whether the files are there.
+      const files = (urls ?? [url]).map(disk.resolveUrl);
+      shareSheet.opened.push({ files, type, asSeveral: urls !== undefined });
       if (shareSheet.dismiss && failOnCancel) {
         throw new Error('User did not share');
       }
