@@ -33,9 +33,11 @@ export const pathOf = (url: string): string => decodeURIComponent(url.slice('fil
 
 /** Deletes a file or a folder, if it is there. */
 export async function remove(path: string): Promise<void> {
-  if (await exists(path)) {
-    await unlink(path);
-  }
+  await unlink(path).catch(async (error: unknown) => {
+    if (await exists(path)) {
+      throw error;
+    }
+  });
 }
 
 export const makeFolder = (path: string): Promise<void> =>

@@ -1,7 +1,8 @@
 /** What other apps send. None of it is trusted: it must not lead us to our own private files. */
-import { DocumentDirectoryPath, exists, readDir, unlink } from '@dr.pogodin/react-native-fs';
+import { DocumentDirectoryPath, exists, readDir } from '@dr.pogodin/react-native-fs';
 import { AppState, Linking, Platform } from 'react-native';
 import * as v from 'valibot';
+import { remove } from './folders';
 import { adopt, inPlace, unreachable } from './sources';
 import type { Picked, Picker } from './types';
 
@@ -62,7 +63,7 @@ async function emptyInbox(): Promise<Picked[]> {
       // A symbolic link is no file here.
       const picked = entry.isFile() ? await adopt(entry.path, entry.name) : unreachable(entry.name);
       if ('code' in picked) {
-        await Promise.allSettled([unlink(entry.path)]);
+        await Promise.allSettled([remove(entry.path)]);
       }
       return picked;
     }),

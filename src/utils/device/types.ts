@@ -39,7 +39,10 @@ export interface Picker {
   pick(wish: PickWish, onChosen: () => void): Promise<Picked[]>;
   /** Calls back with what another app shares, or is dropped on the page; also for the launch. */
   onShared(listener: (files: Picked[]) => void): void;
-  /** Gives up access, and removes any copy that we caused. Never touches the original. */
+  /**
+   * Gives up access, and removes any copy that we caused. Never touches the original. Two picks of
+   * one `uri` are released together.
+   */
   release(video: PickedVideo): Promise<void>;
 }
 
