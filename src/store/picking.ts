@@ -1,13 +1,11 @@
 import uuid from 'react-native-uuid';
-import type { Picked, PickOrigin } from '../utils/device/types';
+import { MAX_VIDEOS, type Picked, type PickOrigin } from '../utils/device/types';
 import { asFailure, type FailureCode } from '../utils/media/failure';
 import type { Tool } from '../utils/media/tools/catalogue';
 import { draftChanged, isReady, itemOf, keyframesRead, selectReadingFor, type Item } from './draft';
 import { dismissQueue, isRunning } from './queue/queue';
 import { pickEnded, selectSourceClip } from './sources';
 import type { Step, Thunk } from './types';
-
-const MAX_VIDEOS = 200;
 
 export const takesSeveral = (tool: Tool): boolean => tool !== 'trim';
 

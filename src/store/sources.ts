@@ -8,9 +8,9 @@ import type { RootState, Services } from './types';
 /** What a picker handed over. The files that the state has not taken by now are released. */
 export const pickEnded = createAction<Picked[]>('sources/pickEnded');
 
-/** By address, since one file may be chosen again while it is held, and access to it is given once. */
-const byUri = (files: Picked[]): Map<string, PickedVideo> =>
-  new Map(files.flatMap(file => ('code' in file ? [] : [[file.uri, file]])));
+/** By identity: a file that is chosen twice is released twice, and the device counts. */
+const videosAmong = (files: Picked[]): Set<PickedVideo> =>
+  new Set(files.filter(file => 'uri' in file));
 
 const selectHeld = createSelector(
   [
@@ -19,7 +19,7 @@ const selectHeld = createSelector(
     (state: RootState) => state.queue?.orders,
   ],
   (draft, shared, orders) =>
-    byUri([
+    videosAmong([
       ...(draft.status === 'open' ? draft.items : []).map(item =>
         item.status === 'refused' ? item : item.video,
       ),
@@ -29,13 +29,13 @@ const selectHeld = createSelector(
 );
 
 export function* releaseSaga({ device }: Services) {
-  let held = new Map<string, PickedVideo>();
+  let held = new Set<PickedVideo>();
   for (;;) {
     const action = yield* take('*');
-    const before = pickEnded.match(action) ? byUri([...held.values(), ...action.payload]) : held;
+    const before = pickEnded.match(action) ? videosAmong([...held, ...action.payload]) : held;
     const needed = selectHeld(yield* currentState());
     if (needed !== before) {
-      const unneeded = [...before.values()].filter(video => !needed.has(video.uri));
+      const unneeded = [...before].filter(video => !needed.has(video));
       // A copy that cannot be removed now goes at the next launch.
       Promise.allSettled(unneeded.map(video => device.picker.release(video)));
     }

@@ -105,7 +105,7 @@ export const queueSlice = createSlice({
     },
     /** Takes the order's id, so that a tap that comes as it ends does not skip the next. */
     skipRequested(queue, { payload: id }: PayloadAction<string>) {
-      if (queue?.live?.orderId === id) {
+      if (queue?.live && queue.live.orderId === id) {
         queue.live.skipping = true;
       }
     },
