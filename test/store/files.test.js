@@ -1,13 +1,13 @@
 import { isFileMissing, refreshOutputs, selectUnlisted } from '../../src/store/outputs';
-import { changePrefs } from '../../src/store/prefs';
 import {
   clearHistory,
-  deleteWithFile,
+  deleteWithFiles,
   freeUnlisted,
   removeFromList,
 } from '../../src/store/removal';
-import { saveToGallery } from '../../src/store/sending';
-import { launch } from '../support/store';
+import { discardDamaged } from '../../src/store/storage/leftovers';
+import { fakeDevice } from '../support/fakeDevice';
+import { gate, launch } from '../support/store';
 
 let app;
 let job;
@@ -28,11 +28,11 @@ test('a row removed from the list leaves its file, which Settings can then free'
 
 test('a file whose entry this release cannot read is not freed', async () => {
   const key = `job.${job.id}`;
-  app.disk.entries[key] = app.disk.entries[key].replace('"version":1', '"version":2');
+  app.disk.entries[key] = app.disk.entries[key].replace('"version":2', '"version":3');
   app.disk.outputs['stray.mp4'] = 1;
   const next = await app.relaunch();
   await next.dispatch(freeUnlisted());
-  expect(Object.keys(app.disk.outputs)).toEqual([job.outputName]);
+  expect(Object.keys(next.disk.outputs)).toEqual([job.outputName]);
   expect(next.state().message).toMatch(/^Some files were kept/);
 });
 
@@ -44,15 +44,15 @@ test('Clear history keeps the files', async () => {
 
 test('a row stays if its file cannot be deleted', async () => {
   app.device.files.removeOutput.mockRejectedValueOnce(new Error('busy'));
-  await app.dispatch(deleteWithFile(job));
+  await app.dispatch(deleteWithFiles([job]));
   expect(app.jobs()).toEqual([job]);
   expect(app.state().message).toMatch(/^Couldn't delete/);
-  await app.dispatch(deleteWithFile(job));
+  await app.dispatch(deleteWithFiles([job]));
   expect([app.jobs(), app.disk.outputs]).toEqual([[], {}]);
 });
 
 test('a file is missing when it is gone, and not when the folder cannot be read', async () => {
-  jest.spyOn(app.device.files, 'listOutputs').mockRejectedValueOnce(new Error('I/O'));
+  app.device.files.listOutputs.mockRejectedValueOnce(new Error('I/O'));
   delete app.disk.outputs[job.outputName];
   await app.dispatch(refreshOutputs());
   expect(isFileMissing(app.state(), job)).toBe(false);
@@ -60,20 +60,84 @@ test('a file is missing when it is gone, and not when the folder cannot be read'
   expect(isFileMissing(app.state(), job)).toBe(true);
 });
 
-test('Save to Gallery saves once into the named album, however often it is tapped', async () => {
-  await app.dispatch(changePrefs({ outputFolderName: 'To send' }));
-  await Promise.all([1, 2, 3].map(() => app.dispatch(saveToGallery(job.id))));
-  await app.dispatch(saveToGallery(job.id));
-  expect(app.device.gallery.save.mock.calls).toEqual([[job.outputName, 'To send']]);
-  expect(app.storedJobs()[0].savedToGallery).toBe(true);
+test('an output that was emptied from outside is missing', async () => {
+  app.disk.outputs[job.outputName] = 0;
+  await app.dispatch(refreshOutputs());
+  expect(isFileMissing(app.state(), job)).toBe(true);
 });
 
-test('a save that is denied or fails is not marked saved', async () => {
-  app.device.gallery.save
-    .mockResolvedValueOnce('denied')
-    .mockRejectedValueOnce(new Error('ENOSPC'));
-  expect(await app.dispatch(saveToGallery(job.id))).toBe('denied');
-  await app.dispatch(saveToGallery(job.id));
-  expect(app.state().message).toBe("Couldn't save to the gallery. Not enough storage.");
-  expect(app.jobs()[0].savedToGallery).toBe(false);
+test('a listing from before a job ended does not make its file look missing', async () => {
+  const slow = gate();
+  const stale = { ...app.disk.outputs };
+  app.device.files.listOutputs.mockImplementationOnce(() => slow.passed.then(() => stale));
+  const refreshing = app.dispatch(refreshOutputs());
+  const later = await app.run();
+  slow.open();
+  await refreshing;
+  expect(isFileMissing(app.state(), later)).toBe(false);
+});
+
+test("an unlisted file is freed though another job's source has its name", async () => {
+  await app.order([{ name: job.outputName }]);
+  const { jobId } = await app.ending();
+  await app.dispatch(removeFromList([job]));
+  await app.dispatch(freeUnlisted());
+  expect(Object.keys(app.disk.outputs)).toEqual([app.state().history[jobId].outputName]);
+  expect(app.state().message).toBeNull();
+});
+
+test('a file that only storage lists, as from another tab, keeps its file and thumbnail', async () => {
+  const other = await launch(fakeDevice(app.disk));
+  const { id, outputName } = await other.run();
+  await app.dispatch(refreshOutputs());
+  await app.dispatch(clearHistory());
+  await app.dispatch(freeUnlisted());
+  expect([Object.keys(app.disk.outputs), [...app.disk.thumbnails]]).toEqual([[outputName], [id]]);
+});
+
+test('of several rows that are deleted, only one whose file stays is kept', async () => {
+  const others = [await app.run(), await app.run({ failure: 'ENGINE_STOPPED' })];
+  app.device.files.removeOutput.mockRejectedValueOnce(new Error('busy'));
+  await app.dispatch(deleteWithFiles([job, ...others]));
+  expect([app.storedJobs(), Object.keys(app.disk.outputs)]).toEqual([[job], [job.outputName]]);
+  expect(app.state().message).toBe("Couldn't delete 1 of the files. Try again.");
+});
+
+describe('thumbnails', () => {
+  test('one that could not be removed with its row goes at the next launch', async () => {
+    const kept = await app.run();
+    app.device.files.removeThumbnail.mockRejectedValueOnce(new Error('busy'));
+    await app.dispatch(removeFromList([job]));
+    expect(app.disk.thumbnails.size).toBe(2);
+    expect([...(await app.relaunch()).disk.thumbnails]).toEqual([kept.id]);
+  });
+
+  test('one stays while the removal of its row is not written', async () => {
+    app.device.storage.remove.mockRejectedValue(new Error('I/O'));
+    await app.dispatch(removeFromList([job]));
+    expect([...app.disk.thumbnails]).toEqual([job.id]);
+  });
+
+  test('none goes while history cannot be read', async () => {
+    const device = fakeDevice(app.disk);
+    device.storage.readAll.mockRejectedValue(new Error('database is locked'));
+    await launch(device);
+    expect([...app.disk.thumbnails]).toEqual([job.id]);
+  });
+});
+
+test('damaged entries keep their thumbnails until they are discarded, and their files after', async () => {
+  Object.assign(app.disk.entries, { [`job.${job.id}`]: '{"vers', prefs: '{"vers' });
+  const next = await app.relaunch();
+  const kept = await next.run();
+  next.device.storage.remove.mockRejectedValueOnce(new Error('I/O'));
+  await next.dispatch(discardDamaged());
+  expect(next.state().message).toBe("Couldn't discard them. Try again.");
+  expect([next.state().health.damagedJobs, next.disk.thumbnails.size]).toEqual([1, 2]);
+
+  await next.dispatch(discardDamaged());
+  expect(next.state().health).toMatchObject({ damagedJobs: 0, damagedPrefs: false });
+  expect(Object.keys(next.disk.entries)).toEqual([`job.${kept.id}`]);
+  expect([...next.disk.thumbnails]).toEqual([kept.id]);
+  expect(selectUnlisted(next.state()).names).toEqual([job.outputName]);
 });

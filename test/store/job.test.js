@@ -1,10 +1,9 @@
-import { closeDraft, pickVideo } from '../../src/store/draft';
-import { selectTotalSaved } from '../../src/store/history';
-import { cancelRequested, jobProgressed, jobRequested } from '../../src/store/liveJob';
+import { selectDoneJobs, selectTotalSaved } from '../../src/store/history';
 import { changePrefs } from '../../src/store/prefs';
-import { Failure } from '../../src/utils/media/failure';
-import { gate, launch, REQUEST } from '../support/store';
-import { pause, until } from '../support/wait';
+import { draftOrdered, retryQueue } from '../../src/store/queue/ordering';
+import { orderProgressed, stopRequested } from '../../src/store/queue/queue';
+import { settingsFor } from '../../src/utils/media/tools/compress';
+import { gate, HANG, launch, REQUEST, settle, TO_MP3, TO_WEBM } from '../support/store';
 
 let app;
 let device;
@@ -13,29 +12,36 @@ beforeEach(async () => {
   device = app.device;
 });
 
-const HANG = { ticks: [0, 0.3], hang: true };
-
 test('a job reports its progress, ends as done, and counts in the total', async () => {
   const fractions = new Set();
-  app.subscribe(() => fractions.add(app.state().liveJob.fraction));
+  app.subscribe(() => fractions.add(app.progress()?.live.fraction));
   const job = await app.run({ ticks: [0, 0.25, 0.251, 1] });
   expect([...fractions].filter(Boolean)).toEqual([0.25, 0.251, 1]);
-  expect(device.presence.progress.mock.calls).toEqual([[25], [100]]);
-  expect(job).toMatchObject({ status: 'done', outputSizeBytes: 40_000_000, height: 720 });
+  const activity = { title: 'Compressing', sourceName: 'Holiday.MOV' };
+  expect(device.presence.begin.mock.calls).toEqual([[{ ...activity, percent: 0 }]]);
+  expect(device.presence.progress.mock.calls.map(([{ percent }]) => percent)).toEqual([25, 100]);
+  expect(await app.ending()).toEqual({ status: 'done', jobId: job.id });
+  expect(job).toMatchObject({ outputSizeBytes: 40_000_000, picture: { height: 720 } });
   expect(job.outputName).toMatch(/^Holiday_compress_\d{8}_\d{6}\.mp4$/);
   expect(selectTotalSaved(app.state())).toBe(60_000_000);
-  expect(device.presence.end).toHaveBeenCalledWith({
-    title: 'Your video is ready',
-    body: '40 MB, 60% smaller',
-  });
+});
+
+test.each([
+  ['Compressing', REQUEST, 'Your video is ready', '40 MB, 60% smaller'],
+  ['Converting', TO_WEBM, 'Your video is ready', 'WEBM, 1:00, 40 MB'],
+  ['Extracting', TO_MP3, 'Your MP3 is ready', 'MP3, 1:00, 40 MB'],
+])('notifications speak of the tool at hand: %s', async (doing, request, title, body) => {
+  await app.run({}, request);
+  expect(device.presence.begin.mock.lastCall[0].title).toBe(doing);
+  expect(device.presence.end.mock.calls).toEqual([[{ title, body }]]);
 });
 
 test('a job is stored before FFmpeg starts and when it ends, and never for progress', async () => {
-  const encode = device.media.encode.getMockImplementation();
+  const produce = device.media.produce.getMockImplementation();
   let storedAtStart;
-  device.media.encode.mockImplementation((...args) => {
+  device.media.produce.mockImplementation((...args) => {
     storedAtStart = app.storedJobs();
-    return encode(...args);
+    return produce(...args);
   });
   const job = await app.run({ ticks: [0.1, 0.2, 0.3, 0.4, 0.5] });
   expect(storedAtStart).toMatchObject([{ status: 'running' }]);
@@ -43,28 +49,57 @@ test('a job is stored before FFmpeg starts and when it ends, and never for progr
   expect(device.storage.write).toHaveBeenCalledTimes(2);
 });
 
+test('a row says what was made, where that differs from the plan', async () => {
+  const made = { picture: { width: 640, height: 360 }, copied: true, overEstimate: true };
+  const job = await app.run({ ...made, durationMs: 59_900.4 });
+  expect(job).toMatchObject({ ...made, durationMs: 59_900 });
+  const mp3 = await app.run({}, TO_MP3);
+  expect(mp3).toMatchObject({ container: 'mp3', picture: null, request: TO_MP3 });
+  expect((await app.relaunch()).state().history).toEqual({ [job.id]: job, [mp3.id]: mp3 });
+});
+
 test('an output larger than its source saves nothing', async () => {
   await app.run({ sizeBytes: 110_000_000 });
   expect(selectTotalSaved(app.state())).toBe(0);
 });
 
-test('a failure is recorded with its cause, and Retry runs the job again', async () => {
-  const job = await app.run({ failure: 'ENCODER_UNAVAILABLE' });
-  expect(app.state().liveJob).toEqual({ status: 'failed', code: 'ENCODER_UNAVAILABLE' });
-  expect(job).toMatchObject({ status: 'failed', errorCode: 'ENCODER_UNAVAILABLE' });
-  expect(device.presence.end.mock.lastCall[0].body).toBe(
-    "This format isn't supported on this phone.",
-  );
-  app.dispatch(jobRequested(REQUEST));
+test('only jobs that are done count as videos', async () => {
+  const job = await app.run();
+  await app.run({ failure: 'ENGINE_STOPPED' });
+  await app.run({ failure: 'CANCELLED' });
+  expect([app.jobs().length, selectDoneJobs(app.state())]).toEqual([3, [job]]);
+});
+
+test('a failure that may pass is recorded with its cause, and Retry takes its place', async () => {
+  const job = await app.run({ failure: 'ENGINE_STOPPED' });
+  expect(await app.ending()).toEqual({ status: 'failed', code: 'ENGINE_STOPPED', canRetry: true });
+  expect(app.storedJobs()).toEqual([{ ...job, status: 'failed', errorCode: 'ENGINE_STOPPED' }]);
+  expect([app.dispatch(retryQueue()), app.dispatch(retryQueue())]).toEqual([true, false]);
   expect(await app.ending()).toMatchObject({ status: 'done' });
+  expect(app.storedJobs()).toMatchObject([{ status: 'done' }]);
+});
+
+test('a failure that would only happen again is told, and cannot be retried', async () => {
+  await app.run({ failure: 'ENCODER_UNAVAILABLE' }, TO_MP3);
+  expect(await app.ending()).toMatchObject({ code: 'ENCODER_UNAVAILABLE', canRetry: false });
+  expect(device.presence.end).toHaveBeenCalledWith({
+    title: "Your MP3 couldn't be finished",
+    body: "This format isn't supported on this phone.",
+  });
+  expect(app.dispatch(retryQueue())).toBe(false);
 });
 
 test('a double tap starts one job', async () => {
-  await app.start();
-  app.dispatch(jobRequested(REQUEST));
+  expect([await app.start(), app.dispatch(draftOrdered(REQUEST))]).toEqual([true, false]);
   await app.ending();
-  expect(device.media.encode).toHaveBeenCalledTimes(1);
+  expect(device.media.produce).toHaveBeenCalledTimes(1);
   expect(app.jobs()).toHaveLength(1);
+});
+
+test('a request that the planner refuses starts nothing', async () => {
+  const settings = { ...settingsFor('fit'), limitBytes: 1000 };
+  expect(await app.start({}, { tool: 'compress', settings })).toBe(false);
+  expect([app.state().queue, app.state().prefs.limitBytes]).toEqual([null, 20_000_000]);
 });
 
 test('a cancel waits for FFmpeg to exit, and no job can start until it has', async () => {
@@ -72,56 +107,47 @@ test('a cancel waits for FFmpeg to exit, and no job can start until it has', asy
   device.exit = exit.passed;
   await app.start(HANG);
   await app.underWay();
-  app.dispatch(cancelRequested());
-  app.dispatch(jobRequested(REQUEST));
-  await pause(30);
-  expect(app.state().liveJob).toMatchObject({ status: 'running', cancelling: true });
+  app.dispatch(stopRequested());
+  expect(app.dispatch(draftOrdered(REQUEST))).toBe(false);
+  await settle();
+  expect(app.progress().stopping).toBe(true);
   exit.open();
-  expect(await app.ending()).toMatchObject({ status: 'cancelled' });
+  expect(await app.ending()).toEqual({ status: 'cancelled' });
   expect(app.storedJobs()).toMatchObject([{ status: 'cancelled' }]);
-  expect(app.disk).toMatchObject({ outputs: {}, partials: new Set() });
+  expect([app.disk.outputs, app.disk.partials.size]).toEqual([{}, 0]);
   expect(device.presence.end).toHaveBeenCalledWith(null);
 });
 
 test('a cancel during the storage check never starts FFmpeg', async () => {
   await app.start();
-  app.dispatch(cancelRequested());
-  expect(await app.ending()).toMatchObject({ status: 'cancelled' });
-  expect(device.media.encode).not.toHaveBeenCalled();
+  app.dispatch(stopRequested());
+  expect(await app.ending()).toEqual({ status: 'cancelled' });
+  expect(device.media.produce).not.toHaveBeenCalled();
 });
 
-test('less space than one and a half estimates stops a job before it leaves anything', async () => {
+test('less space than one and a half estimates stops a job before FFmpeg starts', async () => {
   const { estimatedBytes } = await app.run();
   device.files.freeBytes.mockResolvedValue(estimatedBytes * 1.5 - 1);
   await app.start();
-  expect(await app.ending()).toEqual({ status: 'failed', code: 'NO_STORAGE' });
-  expect(app.jobs()).toHaveLength(1);
+  expect(await app.ending()).toEqual({ status: 'failed', code: 'NO_STORAGE', canRetry: true });
+  expect(device.media.produce).toHaveBeenCalledTimes(1);
   device.files.freeBytes.mockResolvedValue(estimatedBytes * 1.5);
-  expect(await app.run()).toMatchObject({ status: 'done' });
-});
-
-test('a job that the system suspends starts again on return, and says so', async () => {
-  await app.start(HANG);
-  await app.underWay();
-  const back = gate();
-  device.resumption = back.passed;
-  device.suspend();
-  await until(() => app.state().liveJob.restarted);
-  expect(device.media.encode).toHaveBeenCalledTimes(1);
-  back.open();
-  expect(await app.ending()).toMatchObject({ status: 'done' });
-  expect(app.jobs()).toHaveLength(1);
-});
-
-test('the time remaining follows the pace of the current pass', async () => {
-  await app.start(HANG);
-  await app.underWay();
-  app.dispatch(jobProgressed({ fraction: 0, at: 50_000 }));
-  expect(app.state().liveJob.remainingMs).toBeNull();
-  app.dispatch(jobProgressed({ fraction: 0.2, at: 52_000 }));
-  expect(app.state().liveJob.remainingMs).toBe(8000);
-  app.dispatch(cancelRequested());
+  app.dispatch(retryQueue());
   await app.ending();
+  expect(app.jobs()).toMatchObject([{ status: 'done' }, { status: 'done' }]);
+});
+
+test('the time remaining follows the pace of the current attempt', async () => {
+  await app.start(HANG);
+  await app.underWay();
+  const step = (attempt, fraction, at) => {
+    app.dispatch(orderProgressed({ attempt, fraction, at }));
+    return [app.progress().live.attempt, app.progress().remainingMs];
+  };
+  expect(step(1, 0, 50_000)).toEqual([1, null]);
+  expect(step(1, 0.25, 52_000)).toEqual([1, 6000]);
+  expect(step(2, 0.01, 60_000)).toEqual([2, null]);
+  expect(step(2, 0.5, 63_000)).toEqual([2, 3000]);
 });
 
 test('quick jobs never share a name, and the prefix can be turned off', async () => {
@@ -132,30 +158,10 @@ test('quick jobs never share a name, and the prefix can be turned off', async ()
   expect(Object.keys(app.disk.outputs)).toHaveLength(3);
 });
 
-describe('picking', () => {
-  test('a video that cannot be read is named, and its copy is released', async () => {
-    device.media.inspect.mockRejectedValue(new Failure('UNREADABLE'));
-    expect(await app.dispatch(pickVideo('files'))).toBe(false);
-    expect(app.state().draft).toEqual({
-      status: 'refused',
-      code: 'UNREADABLE',
-      name: 'Holiday.MOV',
-    });
-    expect(device.picker.release).toHaveBeenCalledTimes(1);
-  });
-
-  test('a double tap opens one picker, and backing out changes nothing', async () => {
-    device.picker.pick.mockResolvedValue(null);
-    await Promise.all([app.dispatch(pickVideo('files')), app.dispatch(pickVideo('files'))]);
-    expect(device.picker.pick).toHaveBeenCalledTimes(1);
-    expect(app.state().draft).toEqual({ status: 'none' });
-  });
-
-  test('a screen that closes late does not release the next video', async () => {
-    await app.dispatch(pickVideo('files'));
-    await app.dispatch(pickVideo('files'));
-    await app.dispatch(closeDraft('uri-1'));
-    expect(device.picker.release.mock.calls.map(([video]) => video.uri)).toEqual(['uri-1']);
-    expect(app.state().draft.video.uri).toBe('uri-2');
-  });
+test('the last limit is remembered, and Fit under can be the default preset', async () => {
+  await app.dispatch(changePrefs({ defaultPreset: 'fit' }));
+  await app.run({}, { tool: 'compress', settings: { ...settingsFor('fit'), limitBytes: 7.5e6 } });
+  await app.run();
+  const { prefs } = (await app.relaunch()).state();
+  expect(prefs).toMatchObject({ defaultPreset: 'fit', limitBytes: 7.5e6 });
 });

@@ -1,7 +1,8 @@
 import { Failure } from '../../src/utils/media/failure';
+import { planDurationMs } from '../../src/utils/media/plan/plan';
 import { sourceOf } from './sources';
 
-const turn = () => new Promise(resolve => setImmediate(resolve));
+export const turn = () => new Promise(resolve => setImmediate(resolve));
 
 /** What outlives a launch. */
 export const newDisk = () => ({
@@ -11,61 +12,89 @@ export const newDisk = () => ({
   partials: new Set(),
 });
 
+const aborted = signal =>
+  new Promise(resolve =>
+    signal.aborted ? resolve() : signal.addEventListener('abort', resolve, { once: true }),
+  );
+
 /**
- * A device whose engine follows a script: progress ticks, then a size, a failure's code, or `hang`
- * until it is aborted. After an abort it exits only when `exit` resolves.
+ * A device on which each video follows a script. Reading waits for `read`, and gives `facts` or the
+ * code `unreadable`. Each job takes the next of `runs`: progress `ticks`, then `sizeBytes`, a
+ * `failure`'s code, or `hang` until it is aborted. It exits only when the device's `exit` resolves.
  */
 export function fakeDevice(disk = newDisk()) {
   const suspendListeners = new Set();
-  let picks = 0;
+  const scripts = new Map();
   const device = {
     disk,
-    script: [],
+    /** Every video that was handed to the store. */
+    handedOver: [],
     exit: Promise.resolve(),
     resumption: Promise.resolve(),
     suspend: () => suspendListeners.forEach(listener => listener()),
 
+    /** A script with a `code` is a file that cannot be had at all. */
+    videos: wanted =>
+      wanted.map(({ name = 'Holiday.MOV', code, runs = [], ...script }) => {
+        if (code) {
+          return { name, code };
+        }
+        const video = { uri: `uri-${scripts.size + 1}`, previewUrl: 'preview', name };
+        scripts.set(video.uri, { ...script, runs: [...runs] });
+        device.handedOver.push(video);
+        return video;
+      }),
+    released: () => device.picker.release.mock.calls.map(([video]) => video),
+
     picker: {
       origins: ['files'],
-      pick: jest.fn(async () => ({
-        uri: `uri-${++picks}`,
-        previewUrl: 'preview',
-        name: 'Holiday.MOV',
-      })),
+      pick: jest.fn(async () => []),
+      onShared(listener) {
+        device.shareIn = wanted => listener(device.videos(wanted));
+      },
       release: jest.fn(async () => {}),
     },
     media: {
-      inspect: jest.fn(async () => sourceOf()),
-      poster: async () => 'poster',
-      encode: jest.fn(async ({ jobId, outputName }, onProgress, signal) => {
-        const {
-          ticks = [0, 0.5, 1],
-          sizeBytes = 40_000_000,
-          failure,
-          hang,
-        } = device.script.shift() ?? {};
+      inspect: jest.fn(async video => {
+        const { read, unreadable, facts = sourceOf() } = scripts.get(video.uri);
+        await (read ?? turn());
+        if (unreadable) {
+          throw new Failure(unreadable);
+        }
+        return facts;
+      }),
+      keyframes: jest.fn(async (_video, _source, nearMs) => [nearMs]),
+      produce: jest.fn(async ({ jobId, video, plan, outputName }, onProgress, signal) => {
+        const run = scripts.get(video.uri).runs.shift() ?? {};
+        const { ticks = [0, 0.5, 1], failure, hang, ...made } = run;
         disk.partials.add(jobId);
-        for (const fraction of ticks) {
+        for (const tick of ticks) {
           await turn();
-          onProgress(fraction);
+          onProgress(typeof tick === 'number' ? { fraction: tick, attempt: 1 } : tick);
         }
-        while (hang && !signal.aborted) {
-          await turn();
-        }
+        await (hang && aborted(signal));
         await device.exit;
         disk.partials.delete(jobId);
-        if (signal.aborted || failure) {
-          throw new Failure(signal.aborted ? 'CANCELLED' : failure);
+        const gone = device.released().includes(video) && 'SOURCE_GONE';
+        const code = signal.aborted ? 'CANCELLED' : gone || failure;
+        if (code) {
+          throw new Failure(code);
         }
+        const { sizeBytes = 40_000_000 } = made;
         disk.outputs[outputName] = sizeBytes;
-        disk.thumbnails.add(jobId);
-        return { sizeBytes };
+        if (plan.video) {
+          disk.thumbnails.add(jobId);
+        }
+        const picture = plan.video?.to ?? null;
+        const durationMs = planDurationMs(plan);
+        return { sizeBytes, durationMs, picture, copied: false, overEstimate: false, ...made };
       }),
     },
     files: {
-      listOutputs: async () => ({ ...disk.outputs }),
+      listOutputs: jest.fn(async () => ({ ...disk.outputs })),
+      listThumbnails: async () => [...disk.thumbnails],
       removeOutput: jest.fn(async name => delete disk.outputs[name]),
-      removeThumbnail: async jobId => disk.thumbnails.delete(jobId),
+      removeThumbnail: jest.fn(async jobId => disk.thumbnails.delete(jobId)),
       freeBytes: jest.fn(async () => 1e12),
       prepare: async () => disk.partials.clear(),
     },
@@ -77,7 +106,12 @@ export function fakeDevice(disk = newDisk()) {
       }),
       remove: jest.fn(async keys => keys.forEach(key => delete disk.entries[key])),
     },
-    gallery: { save: jest.fn(async () => turn().then(() => 'saved')) },
+    gallery: {
+      takes: container => container === 'mp4' || container === 'mov',
+      save: jest.fn(async () => turn().then(() => 'saved')),
+      saveToFiles: jest.fn(async () => turn().then(() => 'saved')),
+    },
+    share: jest.fn(async () => {}),
     presence: {
       begin: jest.fn(),
       progress: jest.fn(),

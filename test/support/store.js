@@ -1,15 +1,33 @@
 import { createStore } from '../../src/store/createStore';
-import { pickVideo } from '../../src/store/draft';
+import { closeDraft } from '../../src/store/draft';
 import { selectJobs } from '../../src/store/history';
-import { jobRequested } from '../../src/store/liveJob';
-import { settingsFor } from '../../src/utils/media/tools/presets';
-import { fakeDevice } from './fakeDevice';
-import { until } from './wait';
+import { pickVideos } from '../../src/store/picking';
+import { draftOrdered } from '../../src/store/queue/ordering';
+import { selectOutcome, selectSummary } from '../../src/store/queue/outcome';
+import { selectProgress } from '../../src/store/queue/progress';
+import { dismissQueue } from '../../src/store/queue/queue';
+import { settingsFor } from '../../src/utils/media/tools/compress';
+import { fakeDevice, turn } from './fakeDevice';
 
 export const REQUEST = { tool: 'compress', settings: settingsFor('balanced') };
+export const TO_WEBM = {
+  tool: 'convert',
+  settings: { container: 'webm', mute: false, track: null },
+};
+export const TO_MP3 = { tool: 'audio', settings: { bitrateKbps: 192, track: null, span: null } };
 
-/** Starts a real store on a fake device. */
-export async function launch(device = fakeDevice()) {
+/** A run that gets under way, and ends only when it is aborted. */
+export const HANG = { ticks: [0, 0.3], hang: true };
+
+/** Lets all happen that waits for no timer and no gate. */
+export async function settle(turns = 30) {
+  for (let i = 0; i < turns; i += 1) {
+    await turn();
+  }
+}
+
+/** Starts a real store on a fake device. `early` runs before storage has been read. */
+export async function launch(device = fakeDevice(), early = () => {}) {
   const store = createStore(device);
   const app = {
     device,
@@ -22,21 +40,60 @@ export async function launch(device = fakeDevice()) {
       Object.entries(device.disk.entries)
         .filter(([key]) => key.startsWith('job.'))
         .map(([, text]) => JSON.parse(text).value),
-    async start(script) {
-      device.script.push(script);
-      await store.dispatch(pickVideo('files'));
-      store.dispatch(jobRequested(REQUEST));
+    progress: () => selectProgress(store.getState()),
+    summary: () => selectSummary(store.getState()),
+    /** Resolves with the first true value that `look` finds in the state. */
+    async until(look) {
+      for (let turns = 0; turns < 100_000; turns += 1) {
+        const value = look(store.getState());
+        if (value) {
+          return value;
+        }
+        await turn();
+      }
+      throw new Error(`Never came true: ${look}`);
     },
-    underWay: () => until(() => app.state().liveJob.fraction > 0),
-    ending: () => until(() => app.state().liveJob.status !== 'running' && app.state().liveJob),
-    async run(script) {
-      await app.start(script);
-      const { jobId } = await app.ending();
-      return app.state().history[jobId] ?? app.jobs()[0];
+    /** Picks scripted videos, and waits until the form can open or all are refused. */
+    async pick(videos = [{}], tool = 'compress') {
+      device.picker.pick.mockImplementationOnce(async () => device.videos(videos));
+      await store.dispatch(pickVideos(tool, 'files'));
+      const opens = draft => draft.items?.some(item => item.status === 'ready') ?? true;
+      return app.until(({ draft }) => opens(draft) && draft);
     },
-    relaunch: () => launch(fakeDevice(device.disk)),
+    async order(videos, request = REQUEST) {
+      await app.pick(videos, request.tool);
+      return store.dispatch(draftOrdered(request));
+    },
+    start: (run = {}, request) => app.order([{ runs: [run] }], request),
+    underWay: (position = 1) =>
+      app.until(() => app.progress()?.position === position && app.progress().live.fraction > 0),
+    ending: () => app.until(selectOutcome),
+    async run(run, request) {
+      await app.start(run, request);
+      await app.ending();
+      return app.state().history[app.state().queue.orders[0].id];
+    },
+    /** What the screens do on the way back to Home. */
+    goHome() {
+      store.dispatch(closeDraft(app.state().draft.id));
+      store.dispatch(dismissQueue());
+    },
+    /** The next launch after a kill at this moment: nothing more of this one reaches its disk. */
+    relaunch() {
+      const { entries, outputs, thumbnails, partials } = device.disk;
+      return launch(
+        fakeDevice({
+          entries: { ...entries },
+          outputs: { ...outputs },
+          thumbnails: new Set(thumbnails),
+          partials: new Set(partials),
+        }),
+      );
+    },
   };
-  await until(() => app.state().health.launched);
+  early(app);
+  await app.until(state => state.health.launched);
+  await settle();
   return app;
 }
 

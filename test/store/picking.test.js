@@ -1,0 +1,219 @@
+import { closeDraft, selectOpenDraft, selectReadingFor } from '../../src/store/draft';
+import { cancelReading, loadKeyframes, pickVideos, reopen } from '../../src/store/picking';
+import { draftOrdered } from '../../src/store/queue/ordering';
+import { dismissQueue, stopRequested } from '../../src/store/queue/queue';
+import { selectSourceClip } from '../../src/store/sources';
+import { Failure } from '../../src/utils/media/failure';
+import { sourceOf } from '../support/sources';
+import { gate, HANG, launch, settle, TO_WEBM } from '../support/store';
+
+let app;
+let device;
+beforeEach(async () => {
+  app = await launch();
+  device = app.device;
+});
+afterEach(() => jest.useRealTimers());
+
+const SOUND_ALONE = { ...sourceOf(), video: null };
+const SILENT = { ...sourceOf(), sounds: [] };
+const statuses = () => app.state().draft.items.map(item => item.code ?? item.status);
+
+/** Picks, and does not wait for anything to be read. */
+function choose(videos) {
+  device.picker.pick.mockImplementationOnce(async () => device.videos(videos));
+  return app.dispatch(pickVideos('compress', 'files'));
+}
+
+test.each([
+  ['compress', { several: true, sound: false }],
+  ['audio', { several: true, sound: true }],
+  ['trim', { several: false, sound: false }],
+])('%s asks the picker for what it can use', async (tool, wish) => {
+  await app.dispatch(pickVideos(tool, 'photos'));
+  expect(device.picker.pick.mock.lastCall[0]).toEqual({ origin: 'photos', ...wish });
+});
+
+test('a double tap opens one picker, and backing out changes nothing', async () => {
+  await Promise.all([1, 2].map(() => app.dispatch(pickVideos('compress', 'files'))));
+  expect(device.picker.pick).toHaveBeenCalledTimes(1);
+  expect(app.state().draft).toEqual({ status: 'none' });
+});
+
+test('a picker that fails is told with its cause', async () => {
+  device.picker.pick.mockRejectedValue(new Error('No space left on device'));
+  await app.dispatch(pickVideos('compress', 'photos'));
+  expect(app.state().draft).toMatchObject({ status: 'refused', code: 'NO_STORAGE', name: null });
+});
+
+describe('refusals', () => {
+  test('a video that cannot be read is named, and its copy is released', async () => {
+    const draft = await app.pick([{ unreadable: 'DRM' }]);
+    expect(draft).toEqual({ status: 'refused', code: 'DRM', name: 'Holiday.MOV', others: [] });
+    expect(device.released()).toEqual(device.handedOver);
+  });
+
+  test('when none of several can be used, each is named with its cause', async () => {
+    const draft = await app.pick([
+      { name: 'a', code: 'SOURCE_GONE' },
+      { name: 'b', unreadable: 'EMPTY' },
+    ]);
+    expect(draft).toMatchObject({ name: 'a', others: [{ name: 'b', code: 'EMPTY' }] });
+  });
+
+  test('sound alone is refused by Compress, and taken by Extract MP3', async () => {
+    expect(await app.pick([{ facts: SOUND_ALONE }])).toMatchObject({ code: 'NO_PICTURE' });
+    expect(await app.pick([{ facts: SOUND_ALONE }], 'audio')).toMatchObject({ status: 'open' });
+  });
+
+  test("one video with no sound opens Extract MP3's form, and among several it is left out", async () => {
+    await app.pick([{ facts: SILENT }], 'audio');
+    expect(statuses()).toEqual(['ready']);
+    await app.pick([{ facts: SILENT }, {}], 'audio');
+    expect(statuses()).toEqual(['NO_SOUND', 'ready']);
+  });
+
+  test('200 videos are taken, and 201 are refused unread, and all released', async () => {
+    expect(await app.pick(Array(201).fill({}))).toMatchObject({ code: 'TOO_MANY' });
+    expect(device.media.inspect).not.toHaveBeenCalled();
+    expect(device.released()).toEqual(device.handedOver);
+    expect((await app.pick(Array(200).fill({}))).items).toHaveLength(200);
+    app.goHome();
+  });
+});
+
+describe('reading', () => {
+  test('the form opens once the first is read, and a refusal holds up no other', async () => {
+    const third = gate();
+    await app.pick([{ unreadable: 'PHOTO' }, {}, { read: third.passed }, {}]);
+    await settle();
+    expect(selectOpenDraft(app.state())).not.toBeNull();
+    expect(statuses()).toEqual(['PHOTO', 'ready', 'reading', 'reading']);
+    third.open();
+    await settle();
+    expect(statuses()).toEqual(['PHOTO', 'ready', 'ready', 'ready']);
+    expect(device.media.inspect).toHaveBeenCalledTimes(4);
+  });
+
+  test('a cancelled read is aborted and released, and opens no form when it ends late', async () => {
+    const slow = gate();
+    await choose([{ read: slow.passed }]);
+    expect(selectReadingFor(app.state())).toBe('compress');
+    app.dispatch(cancelReading());
+    expect(device.media.inspect.mock.lastCall[1].aborted).toBe(true);
+    slow.open();
+    await settle();
+    expect(app.state().draft).toEqual({ status: 'none' });
+    expect(device.released()).toEqual(device.handedOver);
+  });
+
+  test('a slow copy can be cancelled, and what it brings late is released and disturbs nothing', async () => {
+    const copy = gate();
+    device.picker.pick.mockImplementationOnce(async (_, onChosen) => {
+      onChosen();
+      await copy.passed;
+      return device.videos([{ name: 'late' }]);
+    });
+    const picking = app.dispatch(pickVideos('convert', 'photos'));
+    expect(selectReadingFor(app.state())).toBe('convert');
+    app.dispatch(cancelReading());
+    const next = await app.pick();
+    copy.open();
+    await picking;
+    expect(app.state().draft).toBe(next);
+    expect(device.released()).toMatchObject([{ name: 'late' }]);
+  });
+
+  test('a Cancel that comes as the form opens leaves it open', async () => {
+    const draft = await app.pick();
+    app.dispatch(cancelReading());
+    expect(app.state().draft).toBe(draft);
+  });
+
+  test('a read gets five minutes, and one that never ends then holds up no other', async () => {
+    jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+    await choose([{ read: gate().passed }, {}]);
+    await jest.advanceTimersByTimeAsync(299_000);
+    expect(statuses()).toEqual(['reading', 'reading']);
+    await jest.advanceTimersByTimeAsync(1000);
+    await settle();
+    expect(statuses()).toEqual(['READ_TOO_SLOW', 'ready']);
+    expect(device.media.inspect.mock.calls[0][1].aborted).toBe(true);
+  });
+
+  test('keyframes that are read later reach the plan, so a cut on one is copied', async () => {
+    const { items } = await app.pick([{}], 'trim');
+    device.media.keyframes.mockRejectedValueOnce(new Failure('ENGINE_STOPPED'));
+    await app.dispatch(loadKeyframes(items[0].video.uri, 31_234));
+    expect(app.state().draft.items).toBe(items);
+    await app.dispatch(loadKeyframes(items[0].video.uri, 31_234));
+    const span = { startMs: 31_234, endMs: 40_000 };
+    app.dispatch(draftOrdered({ tool: 'trim', settings: { span, container: 'mp4', track: null } }));
+    await app.ending();
+    expect(device.media.produce.mock.lastCall[0].plan.video.mayCopy).toBe(true);
+    expect(device.released()).toEqual([]);
+  });
+});
+
+describe('holding a source', () => {
+  test('a form that closes late does not close the next draft, or release its video', async () => {
+    const first = await app.pick();
+    const second = await app.pick();
+    app.dispatch(closeDraft(first.id));
+    expect(app.state().draft).toBe(second);
+    expect(device.released()).toEqual([first.items[0].video]);
+  });
+
+  test('screens that are torn down during a job take nothing from it', async () => {
+    await app.start(HANG);
+    await app.underWay();
+    app.goHome();
+    await app.dispatch(pickVideos('compress', 'files'));
+    expect([app.progress().position, app.state().draft.status]).toEqual([1, 'none']);
+    expect([device.released(), device.picker.pick.mock.calls.length]).toEqual([[], 1]);
+    app.dispatch(stopRequested());
+    await app.ending();
+    app.goHome();
+    expect(device.released()).toEqual(device.handedOver);
+  });
+
+  test('it stays for Compare and for other settings, and is released once afterwards', async () => {
+    const job = await app.run({}, TO_WEBM);
+    const [video] = device.handedOver;
+    app.dispatch(closeDraft(app.state().draft.id));
+    expect(selectSourceClip(app.state(), job.id)).toEqual({ video, source: sourceOf() });
+
+    app.dispatch(reopen(job.id));
+    expect(selectOpenDraft(app.state())).toMatchObject({ tool: 'convert', request: TO_WEBM });
+    app.dispatch(dismissQueue());
+    app.dispatch(draftOrdered(TO_WEBM));
+    const { jobId } = await app.ending();
+    expect([device.released(), device.media.inspect.mock.calls.length]).toEqual([[], 1]);
+
+    app.goHome();
+    app.dispatch(reopen(jobId));
+    expect([selectSourceClip(app.state(), jobId), selectOpenDraft(app.state())]).toEqual([
+      null,
+      null,
+    ]);
+    expect(device.released()).toEqual([video]);
+  });
+
+  test('a file that is chosen twice is released once for each time', async () => {
+    const { items } = await app.pick();
+    device.picker.pick.mockResolvedValueOnce([{ ...items[0].video }]);
+    await app.dispatch(pickVideos('compress', 'files'));
+    await app.until(selectOpenDraft);
+    expect(device.released()).toHaveLength(1);
+    app.goHome();
+    expect(device.released()).toHaveLength(2);
+  });
+
+  test('a release that fails stops nothing', async () => {
+    device.picker.release.mockRejectedValue(new Error('busy'));
+    await app.pick();
+    expect(await app.run()).toMatchObject({ status: 'done' });
+    app.goHome();
+    expect(device.released()).toEqual(device.handedOver);
+  });
+});
