@@ -8,12 +8,19 @@ interface Props {
   icon: string;
   label: string;
   tone?: Tone;
+  disabled?: boolean;
   onPress(): void;
 }
 
-export function IconAction({ icon, label, tone = 'ink', onPress }: Props) {
+export function IconAction({ icon, label, tone = 'ink', disabled, onPress }: Props) {
   return (
-    <TouchableRipple role="button" aria-label={label} onPress={onPress} style={styles.target}>
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.target, disabled && styles.faint]}
+    >
       <Glyph name={icon} colour={useTone(tone)} />
     </TouchableRipple>
   );
@@ -21,4 +28,5 @@ export function IconAction({ icon, label, tone = 'ink', onPress }: Props) {
 
 const styles = StyleSheet.create({
   target: { width: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
+  faint: { opacity: 0.35 },
 });

@@ -1,30 +1,50 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Press } from './Press';
 import { BLACK, CORNER, RULE, YELLOW } from './theme';
 import { Words } from './Words';
 
 const OPEN_GAP = 110;
 const CLOSED_GAP = 44;
+const PRESS_HEIGHT = { least: 160, most: 200 };
 
-/** The press closes on the video as the job goes on. */
-export function JobProgress({
-  fraction,
-  posterUrl,
-}: {
+interface Props {
   fraction: number;
-  posterUrl: string | null;
-}) {
+  /** Such as "3 of 30". */
+  place: string | null;
+  /** What stands between the jaws. */
+  children: ReactNode;
+}
+
+/** The press closes on the video as the work goes on. It is left out where it has no room. */
+export function JobProgress({ fraction, place, children }: Props) {
+  const [room, setRoom] = useState(0);
   const percent = Math.floor(fraction * 100);
   return (
     <View style={styles.plate}>
-      <View style={styles.picture}>
-        <Press colour={BLACK} height={200} gap={OPEN_GAP - (OPEN_GAP - CLOSED_GAP) * fraction}>
-          {posterUrl && <Image source={{ uri: posterUrl }} style={styles.poster} />}
-        </Press>
+      <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)} style={styles.room}>
+        {room >= PRESS_HEIGHT.least && (
+          <View style={[StyleSheet.absoluteFill, styles.centre]}>
+            <Press
+              colour={BLACK}
+              height={Math.min(room, PRESS_HEIGHT.most)}
+              gap={OPEN_GAP - (OPEN_GAP - CLOSED_GAP) * fraction}
+            >
+              {children}
+            </Press>
+          </View>
+        )}
       </View>
-      <Words kind="hero" tone="onYellow" aria-hidden>
-        {percent}%
-      </Words>
+      <View style={styles.figures}>
+        <Words kind="hero" tone="onYellow" aria-hidden>
+          {percent}%
+        </Words>
+        {place && (
+          <Words kind="title" tone="onYellow" aria-live="polite">
+            {place}
+          </Words>
+        )}
+      </View>
       <View
         accessible
         role="progressbar"
@@ -41,9 +61,15 @@ export function JobProgress({
 }
 
 const styles = StyleSheet.create({
-  plate: { flexGrow: 1, gap: 4, padding: 16, backgroundColor: YELLOW, borderRadius: CORNER },
-  picture: { flexGrow: 1, justifyContent: 'center' },
-  poster: { width: '100%', height: OPEN_GAP },
+  plate: { flexGrow: 1, padding: 16, backgroundColor: YELLOW, borderRadius: CORNER },
+  room: { flexGrow: 1 },
+  centre: { justifyContent: 'center' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   track: { height: 20, borderWidth: RULE, borderColor: BLACK },
   bar: { height: '100%', backgroundColor: BLACK },
 });

@@ -23,15 +23,9 @@ export function Press({ colour, gap, height, children }: Props) {
   );
 }
 
-export function PlayTriangle({ colour, size }: { colour: string; size: number }) {
-  const sides = { borderTopWidth: size / 2, borderBottomWidth: size / 2, borderLeftWidth: size };
-  return <View style={[styles.triangle, sides, { borderLeftColor: colour }]} />;
-}
-
 const styles = StyleSheet.create({
   press: { width: 200, alignItems: 'center', alignSelf: 'center' },
   ram: { flex: 1, width: 44 },
   jaw: { height: 22, alignSelf: 'stretch' },
   work: { width: 176, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  triangle: { marginLeft: 12, borderTopColor: 'transparent', borderBottomColor: 'transparent' },
 });

@@ -1,24 +1,43 @@
+import { formatCount } from '../utils/text/units';
 import { Prompt } from './Prompt';
 
 interface Props {
-  name: string;
-  /** Left out for a row that has no file. */
-  onDeleteFile?(): void;
+  names: string[];
+  /** How many of the rows have a file, and how many of those were never saved elsewhere. */
+  files: number;
+  onlyCopies: number;
   onRemove(): void;
+  onDeleteFiles(): void;
   onClose(): void;
 }
 
-export function RemovePrompt({ name, onDeleteFile, onRemove, onClose }: Props) {
+function whatIsAtStake({ names, files, onlyCopies }: Props): string {
+  const one = names.length === 1;
+  const originals = `Your ${one ? 'original is' : 'originals are'} never touched.`;
+  if (onlyCopies === 0) {
+    return files > 0 ? `What you saved to the gallery or Files stays. ${originals}` : originals;
+  }
+  const risk =
+    onlyCopies > 1
+      ? `${onlyCopies} of these are the only copies: they haven't`
+      : `${one ? 'This' : 'One of these'} is the only copy: it hasn't`;
+  return `${risk} been saved to the gallery or Files. ${originals}`;
+}
+
+export function RemovePrompt(props: Props) {
+  const { names, files, onRemove, onDeleteFiles, onClose } = props;
+  const one = names.length === 1;
+  const deleteLabel = files === 1 ? 'Delete file too' : 'Delete files too';
   return (
     <Prompt
-      title="Remove this video?"
-      text={`${name}\n\nYour original${onDeleteFile ? ' and any copy in the gallery are' : ' is'} never touched.`}
+      title={`Remove ${one ? 'this file' : formatCount(names.length, 'file')}?`}
+      text={one ? `${names[0]}\n\n${whatIsAtStake(props)}` : whatIsAtStake(props)}
       onClose={onClose}
       actions={
-        onDeleteFile
+        files > 0
           ? [
               { label: 'Remove from list', onPress: onRemove },
-              { label: 'Delete file too', kind: 'danger', onPress: onDeleteFile },
+              { label: deleteLabel, kind: 'danger', onPress: onDeleteFiles },
             ]
           : [{ label: 'Remove', onPress: onRemove }]
       }

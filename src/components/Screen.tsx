@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconAction } from './IconAction';
@@ -38,12 +38,13 @@ export function Screen(props: Props) {
   const footerScrolls = short && !sideways && !ownScrolling;
 
   const guard = useTapGuard();
+  const shownTitle = useRef(title);
   useLayoutEffect(() => {
-    // A tab appears above the finger, and never under it.
-    if (!aboveTabs) {
+    if (shownTitle.current !== title) {
+      shownTitle.current = title;
       guard();
     }
-  }, [guard, aboveTabs, title]);
+  }, [guard, title]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: background }]}>

@@ -1,17 +1,31 @@
 import { StyleSheet, View } from 'react-native';
-import { sizeChange } from '../utils/text/savings';
+import { describeChange } from '../utils/text/savings';
 import { formatBytes } from '../utils/text/units';
+import { Glyph } from './Glyph';
 import { BLACK, CORNER, RULE, YELLOW } from './theme';
 import { Words } from './Words';
 
-/** The size change as a headline, over both sizes drawn to scale. */
-export function SizeBars({ before, after }: { before: number; after: number }) {
-  const { figure, direction } = sizeChange(before, after);
-  const bar = (caption: string, bytes: number) => (
+interface Props {
+  before: number;
+  after: number;
+  /** The hero, and the words beside it. */
+  figure: string;
+  caption: string;
+  /** A promise that was kept, such as a size limit. */
+  seal?: string;
+  /** Puts the percentage by the bar, for a plate whose hero is something else. */
+  withChange?: boolean;
+}
+
+/** A headline, over both sizes drawn to scale. */
+export function SizeBars({ before, after, figure, caption, seal, withChange }: Props) {
+  const change = withChange ? describeChange(before, after) : null;
+  const sizes = `from ${formatBytes(before)} to ${formatBytes(after)}`;
+  const bar = (legend: string, bytes: number, solid: boolean) => (
     <View>
       <View style={styles.legend}>
         <Words kind="label" tone="onYellow">
-          {caption}
+          {legend}
         </Words>
         <Words kind="action" tone="onYellow">
           {formatBytes(bytes)}
@@ -20,7 +34,7 @@ export function SizeBars({ before, after }: { before: number; after: number }) {
       <View
         style={[
           styles.bar,
-          caption === 'After' && styles.solid,
+          solid && styles.solid,
           { width: `${(bytes / Math.max(before, after)) * 100}%` },
         ]}
       />
@@ -29,25 +43,36 @@ export function SizeBars({ before, after }: { before: number; after: number }) {
   return (
     <View
       accessible
-      aria-label={`${figure} ${direction}, from ${formatBytes(before)} to ${formatBytes(after)}`}
+      aria-label={[`${figure} ${caption}`, change, sizes, seal].filter(Boolean).join(', ')}
       style={styles.plate}
     >
-      <View style={styles.headline}>
-        <Words kind="hero" tone="onYellow">
-          {figure}
-        </Words>
-        <Words kind="title" tone="onYellow">
-          {direction}
-        </Words>
+      <View style={styles.body}>
+        <View style={styles.headline}>
+          <Words kind="hero" tone="onYellow">
+            {figure}
+          </Words>
+          <Words kind="heading" tone="onYellow">
+            {caption}
+          </Words>
+        </View>
+        {bar('Before', before, false)}
+        {bar(change ? `After · ${change}` : 'After', after, true)}
       </View>
-      {bar('Before', before)}
-      {bar('After', after)}
+      {seal && (
+        <View style={styles.seal}>
+          <Glyph name="check-bold" colour={YELLOW} size={20} />
+          <Words kind="label" style={styles.sealWords}>
+            {seal}
+          </Words>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plate: { gap: 6, padding: 16, paddingTop: 8, backgroundColor: YELLOW, borderRadius: CORNER },
+  plate: { backgroundColor: YELLOW, borderRadius: CORNER },
+  body: { gap: 2, padding: 16, paddingTop: 4 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
   legend: {
     flexDirection: 'row',
@@ -55,6 +80,17 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
-  bar: { height: 16, borderWidth: RULE, borderColor: BLACK },
+  bar: { height: 12, borderWidth: RULE, borderColor: BLACK },
   solid: { backgroundColor: BLACK },
+  seal: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    margin: RULE,
+    marginTop: 0,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    backgroundColor: BLACK,
+  },
+  sealWords: { color: YELLOW },
 });

@@ -8,17 +8,19 @@ const TRAVEL = 96;
 const TRIGGER = 64;
 
 interface Props {
+  enabled: boolean;
   onSwipe(): void;
   /** A browser clicks at the end of a drag, so the content takes no taps while `swiping`. */
   children(swiping: boolean): ReactNode;
 }
 
 /** A swipe to the left uncovers a bin, and calls back on release. */
-export function SwipeRow({ onSwipe, children }: Props) {
+export function SwipeRow({ enabled, onSwipe, children }: Props) {
   const { background } = useColours();
   const [translateX] = useState(() => new Animated.Value(0));
   const [swiping, setSwiping] = useState(false);
   const pan = usePanGesture({
+    enabled,
     runOnJS: true,
     activeOffsetX: -16,
     failOffsetY: [-12, 12],

@@ -4,9 +4,10 @@ import { BLACK, useColours } from './theme';
 
 /** `maxScale` holds back only type that is already large, so that its words still fit a line. */
 const KINDS = {
-  hero: { variant: 'displayLarge', maxScale: 1.15, capitals: true },
+  hero: { variant: 'displayLarge', maxScale: 1.15, capitals: false },
   figure: { variant: 'displaySmall', maxScale: 1.3, capitals: true },
   title: { variant: 'headlineMedium', maxScale: 1.4, capitals: true },
+  heading: { variant: 'headlineSmall', maxScale: 1.4, capitals: true },
   action: { variant: 'titleLarge', maxScale: 1.8, capitals: true },
   label: { variant: 'titleMedium', maxScale: 0, capitals: true },
   body: { variant: 'bodyLarge', maxScale: 0, capitals: false },

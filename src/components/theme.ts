@@ -47,7 +47,7 @@ function paint(
     },
     fonts: {
       ...base.fonts,
-      displayLarge: condensed(88, 92, -1),
+      displayLarge: condensed(72, 78, -1),
       displaySmall: condensed(44, 48, 0),
       headlineMedium: condensed(30, 36),
       headlineSmall: condensed(26, 32),

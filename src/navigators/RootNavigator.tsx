@@ -2,10 +2,13 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { CompressSettingsScreen } from '../screens/CompressSettingsScreen';
+import { useTapGuard } from '../components/TapGuard';
+import { CompareScreen } from '../screens/CompareScreen';
 import { ProcessingScreen } from '../screens/ProcessingScreen';
 import { ResultScreen } from '../screens/ResultScreen';
 import { Shell } from '../screens/Shell';
+import { SummaryScreen } from '../screens/SummaryScreen';
+import { ToolScreen } from '../screens/tools/ToolScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -13,6 +16,7 @@ const Stack = createStackNavigator<StackRoutes>();
 
 export function RootNavigator() {
   const { dark, colors } = useTheme();
+  const guard = useTapGuard();
   const theme = {
     ...DefaultTheme,
     dark,
@@ -26,11 +30,21 @@ export function RootNavigator() {
   return (
     <Shell>
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        <Stack.Navigator
+          screenListeners={{ focus: guard }}
+          screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        >
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="CompressSettings" component={CompressSettingsScreen} />
+          <Stack.Screen name="Tool" component={ToolScreen} />
           <Stack.Screen name="Processing" component={ProcessingScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
           <Stack.Screen name="Result" component={ResultScreen} />
+          {/* A drag from the edge moves the picture, and must not go back. */}
+          <Stack.Screen
+            name="Compare"
+            component={CompareScreen}
+            options={{ gestureEnabled: false }}
+          />
         </Stack.Navigator>
       </NavigationContainer>
     </Shell>

@@ -7,13 +7,15 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph } from '../components/Glyph';
 import { BLACK, CORNER, YELLOW } from '../components/theme';
+import { useSideways } from '../components/useSideways';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MyFilesScreen } from '../screens/MyFilesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import type { TabRoutes } from './routes';
+import { useSteering } from '../screens/useSteering';
+import type { StackProps, TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const BAR_HEIGHT = 64;
+const BAR_HEIGHT = { upright: 64, sideways: 49 };
 
 const tab = (title: string, icon: string): BottomTabNavigationOptions => ({
   title,
@@ -24,9 +26,11 @@ const tab = (title: string, icon: string): BottomTabNavigationOptions => ({
   ),
 });
 
-export function Tabs() {
+export function Tabs({ navigation }: StackProps<'Tabs'>) {
   const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const sideways = useSideways();
+  const { sharedCount } = useSteering(navigation);
   return (
     <Tab.Navigator
       screenOptions={{
@@ -34,12 +38,25 @@ export function Tabs() {
         tabBarActiveTintColor: colors.onSurface,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarAllowFontScaling: false,
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: sideways ? 'beside-icon' : 'below-icon',
         tabBarLabelStyle: [fonts.titleMedium, styles.label],
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarStyle: [
+          styles.bar,
+          !sideways && styles.upright,
+          { height: BAR_HEIGHT[sideways ? 'sideways' : 'upright'] + bottom },
+        ],
+        tabBarIconStyle: styles.icon,
+        tabBarBadgeStyle: {
+          color: colors.inverseOnSurface,
+          backgroundColor: colors.inverseSurface,
+        },
       }}
     >
-      <Tab.Screen name="Home" component={HomeScreen} options={tab('Home', 'home-variant')} />
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ ...tab('Home', 'home-variant'), tabBarBadge: sharedCount || undefined }}
+      />
       <Tab.Screen
         name="MyFiles"
         component={MyFilesScreen}
@@ -51,7 +68,8 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: 3, elevation: 0 },
+  bar: { elevation: 0 },
+  upright: { paddingTop: 3 },
   icon: { width: 52, height: 28, alignItems: 'center', justifyContent: 'center' },
   focused: { backgroundColor: YELLOW, borderRadius: CORNER },
   label: { fontSize: 15, lineHeight: 20, textTransform: 'uppercase' },

@@ -1,56 +1,100 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ActionButton } from '../components/ActionButton';
-import { Notice } from '../components/Notice';
+import { Banner } from '../components/Banner';
+import { Chips } from '../components/Chips';
+import { FileFacts } from '../components/FileFacts';
 import { Screen } from '../components/Screen';
-import { Tally } from '../components/Tally';
-import { ToolTile } from '../components/ToolTile';
+import { ToolTiles } from '../components/ToolTiles';
+import { Waiting } from '../components/Waiting';
 import type { TabProps } from '../navigators/routes';
-import { selectJobs, selectTotalSaved } from '../store/history';
-import { useAppSelector } from '../store/hooks';
-import { failureMessage } from '../utils/media/failure';
-import { TOOLS } from '../utils/media/tools/catalogue';
-import { formatBytes } from '../utils/text/units';
+import { selectOpenDraft, selectReadingFor } from '../store/draft';
+import { selectTotalSaved } from '../store/history';
+import { useAppDispatch, useAppSelector, useDeviceFacts } from '../store/hooks';
+import { cancelReading, pickVideos } from '../store/picking';
+import { isRunning } from '../store/queue/queue';
+import { chooseToolForShared, dismissShared, selectShared } from '../store/shared';
+import { formatBytes, formatCount } from '../utils/text/units';
+import { Problems } from './Problems';
 import { StorageWarning } from './StorageWarning';
-import { usePicking } from './usePicking';
 
-const ORIGIN_NAMES = { photos: 'Photos', files: 'Files' };
+const ORIGIN_NAMES = { photos: 'From Photos', files: 'From Files' };
 
-export function HomeScreen({ navigation }: TabProps<'Home'>) {
-  const draft = useAppSelector(state => state.draft);
-  const savedBytes = useAppSelector(selectTotalSaved);
-  const { pick, otherOrigins } = usePicking(navigation);
-
-  // Android may rebuild the screens while a job goes on in the background.
-  const running = useAppSelector(state => selectJobs(state).find(job => job.status === 'running'));
+/** Only while Home is in view: a slow read opens nothing over what the user has gone on to. */
+function useFormOpening({ navigate }: TabProps<'Home'>['navigation']) {
+  const id = useAppSelector(state => !isRunning(state.queue) && selectOpenDraft(state)?.id);
+  const tool = useAppSelector(state => selectOpenDraft(state)?.tool);
+  // A draft stays open until its form has slid away.
+  const opened = useRef<string>(null);
   useFocusEffect(
     useCallback(() => {
-      if (running) {
-        navigation.navigate('Processing', { request: running.request });
+      if (id && tool && id !== opened.current) {
+        opened.current = id;
+        navigate('Tool', { tool });
       }
-    }, [navigation, running]),
+    }, [navigate, id, tool]),
   );
+}
 
+function SharedNames({ names: [first = '', ...others] }: { names: string[] }) {
+  return (
+    <FileFacts
+      name={first}
+      facts={[
+        others.length > 0
+          ? `and ${formatCount(others.length, 'more video')}, shared with this app`
+          : 'Shared with this app',
+      ]}
+    />
+  );
+}
+
+export function HomeScreen({ navigation }: TabProps<'Home'>) {
+  const dispatch = useAppDispatch();
+  const refusal = useAppSelector(({ draft }) => (draft.status === 'refused' ? draft : null));
+  const reading = useAppSelector(selectReadingFor) !== null;
+  const savedBytes = useAppSelector(selectTotalSaved);
+  const shared = useAppSelector(selectShared);
+  const { origins } = useDeviceFacts();
+  const [origin, setOrigin] = useState(origins[0] ?? 'files');
+
+  useFormOpening(navigation);
+
+  if (shared) {
+    return (
+      <Screen
+        title="Which tool?"
+        aboveTabs
+        corner={
+          <ActionButton kind="plain" label="Cancel" onPress={() => dispatch(dismissShared())} />
+        }
+      >
+        <SharedNames names={shared.map(file => file.name)} />
+        <ToolTiles
+          captions={shared.length > 1 ? { trim: 'One at a time, from the first' } : {}}
+          onChoose={tool => dispatch(chooseToolForShared(tool))}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Video Compressor" aboveTabs>
-      <Tally items={[{ caption: 'Total saved', figure: formatBytes(savedBytes) }]} />
-      <StorageWarning />
-      {draft.status === 'refused' && (
-        <Notice fault text={failureMessage(draft.code)} detail={draft.name ?? undefined} />
+      {reading ? (
+        <Waiting text="Reading the video…" onCancel={() => dispatch(cancelReading())} />
+      ) : (
+        <Banner caption="Total saved" figure={formatBytes(savedBytes)} />
       )}
-      <ToolTile
-        name={TOOLS.compress.label}
-        promise="Make a video small enough to send. It never leaves this device."
-        busy={draft.status === 'reading'}
-        onPress={() => pick()}
-      />
-      {otherOrigins.map(origin => (
-        <ActionButton
-          key={origin}
-          label={`Choose from ${ORIGIN_NAMES[origin]}`}
-          onPress={() => pick(origin)}
+      <StorageWarning />
+      {refusal && <Problems of={[refusal, ...refusal.others]} />}
+      {origins.length > 1 && (
+        <Chips
+          label="Where to choose from"
+          choices={origins.map(value => ({ value, label: ORIGIN_NAMES[value] }))}
+          chosen={origin}
+          onChoose={setOrigin}
         />
-      ))}
+      )}
+      <ToolTiles disabled={reading} onChoose={tool => dispatch(pickVideos(tool, origin))} />
     </Screen>
   );
 }

@@ -1,66 +1,73 @@
 import { memo, useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
+import { IconAction } from '../components/IconAction';
 import { JobRow } from '../components/JobRow';
-import { Notice } from '../components/Notice';
-import { RemovePrompt } from '../components/RemovePrompt';
 import { Screen } from '../components/Screen';
 import { Standstill } from '../components/Standstill';
+import { SwipeRow } from '../components/SwipeRow';
 import { Tally } from '../components/Tally';
 import { RULE, useColours } from '../components/theme';
+import { Words } from '../components/Words';
 import type { TabProps } from '../navigators/routes';
-import type { Job } from '../store/format';
-import { selectJobs, selectTotalSaved } from '../store/history';
-import { useAppDispatch, useAppSelector, useDeviceFacts } from '../store/hooks';
+import { selectDoneJobs, selectJobs, selectTotalSaved } from '../store/history';
+import { useAppSelector, useDeviceFacts } from '../store/hooks';
 import { isFileMissing } from '../store/outputs';
-import { deleteWithFile, removeFromList } from '../store/removal';
-import { describeChange } from '../utils/text/savings';
-import { TOOLS } from '../utils/media/tools/catalogue';
-import { formatBytes, formatCount } from '../utils/text/units';
-import { dateOf, nameOf, statusOf } from './describeJob';
+import type { Job } from '../store/storage/format';
+import { TOOL_WORDS } from '../utils/text/tools';
+import { formatBytes } from '../utils/text/units';
+import { DamageWarning } from './DamageWarning';
+import { dateOf, nameOf, rowOf } from './describeJob';
+import { RemoveJobs } from './RemoveJobs';
+import { SendButtons } from './SendButtons';
 import { StorageWarning } from './StorageWarning';
 import { useFreshOutputs } from './useFreshOutputs';
-import { usePicking } from './usePicking';
+import { useSelection } from './useSelection';
 
-const Row = memo(({ job, onOpen }: { job: Job; onOpen(jobId: string): void }) => {
-  const dispatch = useAppDispatch();
+interface RowProps {
+  job: Job;
+  /** Undefined while no selection is being made. */
+  selected: boolean | undefined;
+  onOpen(jobId: string): void;
+  onToggle(jobId: string): void;
+  onRemove(jobs: Job[]): void;
+}
+
+const Row = memo(({ job, selected, onOpen, onToggle, onRemove }: RowProps) => {
   const missing = useAppSelector(state => isFileMissing(state, job));
   const { thumbnailUrl } = useDeviceFacts();
-  const [removing, setRemoving] = useState(false);
-  const done = job.status === 'done';
-  const hasFile = done && !missing;
-  const before = formatBytes(job.sourceSizeBytes);
+  const selecting = selected !== undefined;
+  const remove = () => onRemove([job]);
   return (
-    <>
-      <JobRow
-        name={nameOf(job)}
-        toolIcon={TOOLS[job.request.tool].icon}
-        thumbnailUrl={done ? thumbnailUrl(job.id) : null}
-        sizes={done ? `${before} → ${formatBytes(job.outputSizeBytes)}` : before}
-        saving={hasFile ? describeChange(job.sourceSizeBytes, job.outputSizeBytes) : null}
-        date={dateOf(job)}
-        status={statusOf(job, missing)}
-        fault={missing || job.status === 'failed'}
-        onOpen={() => onOpen(job.id)}
-        onRemove={() => setRemoving(true)}
-      />
-      {removing && (
-        <RemovePrompt
-          name={nameOf(job)}
-          onRemove={() => dispatch(removeFromList([job]))}
-          onDeleteFile={hasFile ? () => dispatch(deleteWithFile(job)) : undefined}
-          onClose={() => setRemoving(false)}
+    <SwipeRow enabled={!selecting} onSwipe={remove}>
+      {swiping => (
+        <JobRow
+          {...rowOf(job, missing, thumbnailUrl)}
+          footnote={`${TOOL_WORDS[job.request.tool].label} · ${dateOf(job)}`}
+          selected={selected}
+          disabled={swiping}
+          onPress={() => (selecting ? onToggle : onOpen)(job.id)}
+          onLongPress={() => onToggle(job.id)}
+          end={
+            !selecting && (
+              <IconAction
+                icon="delete-outline"
+                tone="muted"
+                label={`Remove ${nameOf(job)}`}
+                onPress={remove}
+              />
+            )
+          }
         />
       )}
-    </>
+    </SwipeRow>
   );
 });
 
 function Header() {
-  const count = useAppSelector(state => selectJobs(state).length);
+  const count = useAppSelector(state => selectDoneJobs(state).length);
   const savedBytes = useAppSelector(selectTotalSaved);
   const { onSurface } = useColours();
-  const damagedJobs = useAppSelector(state => state.health.damagedJobs);
   return (
     <View style={[styles.header, { borderColor: onSurface }]}>
       <Tally
@@ -70,9 +77,7 @@ function Header() {
         ]}
       />
       <StorageWarning />
-      {damagedJobs > 0 && (
-        <Notice text={`${formatCount(damagedJobs, 'row')} can't be read. Nothing was deleted.`} />
-      )}
+      <DamageWarning />
     </View>
   );
 }
@@ -80,6 +85,8 @@ function Header() {
 export function MyFilesScreen({ navigation }: TabProps<'MyFiles'>) {
   const jobs = useAppSelector(selectJobs);
   const readFailed = useAppSelector(state => state.health.readFailed);
+  const { selected, has, toggle, select, end } = useSelection(jobs);
+  const [removing, setRemoving] = useState<Job[] | null>(null);
   const open = useCallback(
     (jobId: string) => navigation.navigate('Result', { jobId }),
     [navigation],
@@ -87,14 +94,48 @@ export function MyFilesScreen({ navigation }: TabProps<'MyFiles'>) {
 
   useFreshOutputs();
 
-  const { pick } = usePicking(navigation);
-
+  const all = selected?.length === jobs.length;
+  const corner = selected ? (
+    <>
+      <ActionButton
+        kind="plain"
+        label={all ? 'None' : 'All'}
+        onPress={() => select(all ? [] : jobs)}
+      />
+      <ActionButton kind="plain" label="Done" onPress={end} />
+    </>
+  ) : (
+    jobs.length > 0 && <ActionButton kind="plain" label="Select" onPress={() => select([])} />
+  );
+  const footer = selected && (
+    <>
+      <Words kind="label" aria-live="polite">
+        {selected.length} selected
+      </Words>
+      <SendButtons of="selected" jobIds={selected.map(job => job.id)}>
+        <ActionButton
+          kind="danger"
+          label="Remove"
+          disabled={selected.length === 0}
+          onPress={() => setRemoving(selected)}
+        />
+      </SendButtons>
+    </>
+  );
   return (
-    <Screen title="My Files" aboveTabs ownScrolling>
+    <Screen title="My Files" aboveTabs ownScrolling corner={corner} footer={footer}>
       <FlatList
         data={jobs}
         keyExtractor={job => job.id}
-        renderItem={({ item }) => <Row job={item} onOpen={open} />}
+        renderItem={({ item }) => (
+          <Row
+            job={item}
+            selected={has(item.id)}
+            onOpen={open}
+            onToggle={toggle}
+            onRemove={setRemoving}
+          />
+        )}
         initialNumToRender={8}
         maxToRenderPerBatch={4}
         windowSize={5}
@@ -103,11 +144,16 @@ export function MyFilesScreen({ navigation }: TabProps<'MyFiles'>) {
         ListEmptyComponent={
           readFailed ? undefined : (
             <Standstill icon="folder-play-outline" text="No files yet — pick a video to start.">
-              <ActionButton kind="main" label="Choose a video" onPress={() => pick()} />
+              <ActionButton
+                kind="main"
+                label="Choose a tool"
+                onPress={() => navigation.navigate('Home')}
+              />
             </Standstill>
           )
         }
       />
+      {removing && <RemoveJobs jobs={removing} onClose={() => setRemoving(null)} />}
     </Screen>
   );
 }

@@ -1,109 +1,140 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { FileFacts } from '../components/FileFacts';
-import { Preview } from '../components/Preview';
-import { Prompt } from '../components/Prompt';
+import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
+import { Shortcuts } from '../components/Shortcuts';
 import { SizeBars } from '../components/SizeBars';
 import { Standstill } from '../components/Standstill';
 import type { StackProps, TabRoutes } from '../navigators/routes';
-import type { DoneJob, Job } from '../store/format';
+import { isUnderWay } from '../store/history';
 import { useAppDispatch, useAppSelector, useDeviceFacts } from '../store/hooks';
 import { isFileMissing } from '../store/outputs';
+import { reopen } from '../store/picking';
 import { removeFromList } from '../store/removal';
-import { openSystemSettings, saveToGallery, shareOutput } from '../store/sending';
-import { failureMessage } from '../utils/media/failure';
-import { formatDuration, formatResolution } from '../utils/text/units';
-import { dateOf, nameOf, statusOf } from './describeJob';
+import { selectSourceClip } from '../store/sources';
+import type { DoneJob, Job } from '../store/storage/format';
+import { failureMessage } from '../utils/text/messages';
+import { ALREADY_SMALL, OVER_ESTIMATE } from '../utils/text/notices';
+import { sizeChange } from '../utils/text/savings';
+import { formatName, TOOL_WORDS } from '../utils/text/tools';
+import { formatBytes, formatLength } from '../utils/text/units';
+import { ClipPlayer } from './ClipPlayer';
+import { dateOf, factsOf, nameOf, statusOf } from './describeJob';
+import { SendButtons } from './SendButtons';
 import { StorageWarning } from './StorageWarning';
 import { useFreshOutputs } from './useFreshOutputs';
+import { useKept } from './useKept';
 
-function SendButtons({ job }: { job: DoneJob }) {
+type Navigation = StackProps<'Result'>['navigation'];
+
+/** What the tool was used for comes first: the saving, the length or the format. */
+function headlineOf(job: DoneJob) {
+  const { tool } = job.request;
+  if (tool === 'compress' && !job.copied) {
+    const { figure, direction } = sizeChange(job.sourceSizeBytes, job.outputSizeBytes);
+    return { figure, caption: direction };
+  }
+  const format = formatName(job.container);
+  const length = formatLength(job.durationMs);
+  const [figure, other] = tool === 'trim' ? [length, format] : [format, length];
+  return { figure, caption: `${other} · ${formatBytes(job.outputSizeBytes)}`, withChange: true };
+}
+
+function sealOf({ request, copied }: DoneJob): string | undefined {
+  if (request.tool !== 'compress') {
+    return copied ? 'Copied: no quality lost' : undefined;
+  }
+  const { preset, limitBytes } = request.settings;
+  return preset === 'fit' ? `Fits under ${formatBytes(limitBytes)}` : undefined;
+}
+
+function Made({ job, navigation }: { job: DoneJob; navigation: Navigation }) {
+  const { id: jobId, outputName, picture, request } = job;
   const dispatch = useAppDispatch();
-  const saving = useAppSelector(state => state.saving.includes(job.id));
-  const [denied, setDenied] = useState(false);
+  const sourceAtHand = useAppSelector(state => selectSourceClip(state, jobId) !== null);
+  const { outputUrl, thumbnailUrl } = useDeviceFacts();
+  const leaveFor = (screen: keyof TabRoutes) => navigation.popTo('Tabs', { screen });
+
+  const shortcuts = [
+    sourceAtHand &&
+      picture !== null && {
+        icon: 'compare',
+        label: 'Compare',
+        onPress: () => navigation.navigate('Compare', { jobId }),
+      },
+    sourceAtHand && {
+      icon: 'tune-variant',
+      label: 'Try other settings',
+      onPress() {
+        dispatch(reopen(jobId));
+        navigation.navigate('Tool', { tool: request.tool });
+      },
+    },
+    { icon: 'folder-play', label: 'Open My Files', onPress: () => leaveFor('MyFiles') },
+  ];
   return (
-    <>
-      <ActionButton
-        kind="main"
-        icon="share-variant"
-        label="Share"
-        onPress={() => dispatch(shareOutput(job))}
+    <Screen
+      title="Result"
+      onBack={navigation.goBack}
+      corner={<ActionButton kind="plain" label="Done" onPress={() => leaveFor('Home')} />}
+      footer={<SendButtons of="one" jobIds={[jobId]} />}
+    >
+      <StorageWarning />
+      <SizeBars
+        before={job.sourceSizeBytes}
+        after={job.outputSizeBytes}
+        seal={sealOf(job)}
+        {...headlineOf(job)}
       />
-      <ActionButton
-        icon={job.savedToGallery ? 'check-bold' : 'tray-arrow-down'}
-        label={job.savedToGallery ? 'Saved to Gallery' : 'Save to Gallery'}
-        disabled={job.savedToGallery}
-        busy={saving}
-        onPress={async () => setDenied((await dispatch(saveToGallery(job.id))) === 'denied')}
-      />
-      {denied && (
-        <Prompt
-          title="Allow gallery access"
-          text="Saving into an album needs your permission. Your video is safe in My Files meanwhile."
-          actions={[
-            { label: 'Open settings', kind: 'main', onPress: () => dispatch(openSystemSettings()) },
-          ]}
-          dismissLabel="Not now"
-          onClose={() => setDenied(false)}
-        />
-      )}
-    </>
+      {request.tool === 'compress' && job.copied && <Notice text={ALREADY_SMALL} />}
+      {job.overEstimate && <Notice text={OVER_ESTIMATE} />}
+      <ClipPlayer
+        clip={{ outputName }}
+        url={outputUrl(outputName)}
+        picture={picture}
+        posterUrl={thumbnailUrl(jobId)}
+      >
+        <FileFacts name={outputName} facts={factsOf(job)} />
+      </ClipPlayer>
+      <Shortcuts items={shortcuts.filter(each => each !== false)} />
+    </Screen>
   );
 }
 
 function whyNoFile(job: Job): string {
   if (job.status === 'done') {
-    return 'This file was deleted outside the app.';
+    return 'This file was deleted or emptied outside the app.';
   }
   return job.status === 'failed' ? failureMessage(job.errorCode) : 'No file was made.';
 }
 
 export function ResultScreen({ navigation, route }: StackProps<'Result'>) {
   const dispatch = useAppDispatch();
-  const job = useAppSelector(state => state.history[route.params.jobId]);
-  const missing = useAppSelector(state => job !== undefined && isFileMissing(state, job));
-  const { outputUrl, thumbnailUrl } = useDeviceFacts();
-  const focused = useIsFocused();
-  const leaveFor = (screen: keyof TabRoutes) => navigation.popTo('Tabs', { screen });
+  const job = useKept(useAppSelector(state => state.history[route.params.jobId] ?? null));
+  const missing = useAppSelector(state => job !== null && isFileMissing(state, job));
 
   useFreshOutputs();
 
   if (!job) {
     return null;
   }
-  if (job.status !== 'done' || missing) {
-    const remove = () => {
-      navigation.goBack();
-      dispatch(removeFromList([job]));
-    };
-    return (
-      <Screen
-        title={statusOf(job, missing)}
-        onBack={navigation.goBack}
-        footer={<ActionButton icon="delete-outline" label="Remove" onPress={remove} />}
-      >
-        <FileFacts name={nameOf(job)} facts={[dateOf(job)]} />
-        <Standstill icon="file-remove-outline" text={whyNoFile(job)} />
-      </Screen>
-    );
+  if (job.status === 'done' && !missing) {
+    return <Made job={job} navigation={navigation} />;
   }
+  const remove = () => {
+    navigation.goBack();
+    dispatch(removeFromList([job]));
+  };
   return (
     <Screen
-      title="Result"
+      title={statusOf(job, missing)}
       onBack={navigation.goBack}
-      corner={<ActionButton kind="plain" label="Done" onPress={() => leaveFor('Home')} />}
-      footer={<SendButtons job={job} />}
+      footer={
+        !isUnderWay(job) && <ActionButton icon="delete-outline" label="Remove" onPress={remove} />
+      }
     >
-      <StorageWarning />
-      <SizeBars before={job.sourceSizeBytes} after={job.outputSizeBytes} />
-      <Preview url={outputUrl(job.outputName)} posterUrl={thumbnailUrl(job.id)} active={focused} />
-      <FileFacts
-        name={job.outputName}
-        facts={['MP4', formatResolution(job), formatDuration(job.durationMs)]}
-      />
-      <ActionButton icon="folder-play" label="Open My Files" onPress={() => leaveFor('MyFiles')} />
+      <FileFacts name={nameOf(job)} facts={[TOOL_WORDS[job.request.tool].label, dateOf(job)]} />
+      <Standstill icon="file-remove-outline" text={whyNoFile(job)} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { version } from '../../package.json';
+import { Chips } from '../components/Chips';
 import { FolderPrompt } from '../components/FolderPrompt';
 import { Notice } from '../components/Notice';
-import { PresetChips } from '../components/PresetChips';
 import { Prompt } from '../components/Prompt';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
@@ -14,7 +14,8 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectUnlisted } from '../store/outputs';
 import { changePrefs } from '../store/prefs';
 import { clearHistory, freeUnlisted } from '../store/removal';
-import { FIXED_PRESETS } from '../utils/media/tools/presets';
+import { DEFAULT_PRESETS } from '../store/storage/format';
+import { PRESET_LABELS } from '../utils/text/tools';
 import { formatBytes, formatCount } from '../utils/text/units';
 import { StorageWarning } from './StorageWarning';
 import { useFreshOutputs } from './useFreshOutputs';
@@ -23,16 +24,23 @@ const PRESET_CAPTIONS = { high: 'Full resolution', balanced: 'Up to 720p', max: 
 
 function Preferences() {
   const dispatch = useAppDispatch();
-  const { defaultPreset, keepNamePrefix, outputFolderName } = useAppSelector(state => state.prefs);
+  const { defaultPreset, limitBytes, keepNamePrefix, outputFolderName } = useAppSelector(
+    state => state.prefs,
+  );
   const [renaming, setRenaming] = useState(false);
+  const captions = { ...PRESET_CAPTIONS, fit: `Last limit: ${formatBytes(limitBytes)}` };
   return (
     <>
       <Section title="Default preset">
-        <PresetChips
+        <Chips
           label="Default preset"
-          presets={FIXED_PRESETS}
+          columns={2}
+          choices={DEFAULT_PRESETS.map(value => ({
+            value,
+            label: PRESET_LABELS[value],
+            caption: captions[value],
+          }))}
           chosen={defaultPreset}
-          captionOf={preset => PRESET_CAPTIONS[preset]}
           onChoose={preset => dispatch(changePrefs({ defaultPreset: preset }))}
         />
       </Section>
@@ -40,7 +48,7 @@ function Preferences() {
         <View>
           <SettingRow
             title="Folder name"
-            caption={`Saved to the album “${outputFolderName}”`}
+            caption={`Save to Gallery uses the album “${outputFolderName}”`}
             control="pencil-outline"
             onPress={() => setRenaming(true)}
           />
@@ -66,19 +74,21 @@ function Preferences() {
 function Housekeeping() {
   const dispatch = useAppDispatch();
   const rows = useAppSelector(state => selectJobs(state).length);
+  const readFailed = useAppSelector(state => state.health.readFailed);
   const unlisted = useAppSelector(selectUnlisted);
   const [asking, setAsking] = useState<'clear' | 'free' | null>(null);
   const close = () => setAsking(null);
   const held = unlisted?.names.length
     ? `${formatBytes(unlisted.bytes)} in ${formatCount(unlisted.names.length, 'file')}`
     : null;
+  const noRows = readFailed ? "History can't be read now" : 'My Files is empty';
   const noneHeld = unlisted ? 'None: My Files lists every file' : "Can't be counted now";
   return (
     <Section title="Storage">
       <View>
         <SettingRow
           title="Clear history"
-          caption={rows > 0 ? 'Empty My Files, and keep the files' : 'My Files is empty'}
+          caption={rows > 0 ? 'Empty My Files, and keep the files' : noRows}
           control="playlist-remove"
           disabled={rows === 0}
           onPress={() => setAsking('clear')}
@@ -94,7 +104,7 @@ function Housekeeping() {
       {asking === 'clear' && (
         <Prompt
           title="Clear history?"
-          text={`This takes ${formatCount(rows, 'video')} off My Files and resets the total saved. The files stay until you delete unlisted files.`}
+          text={`This takes ${formatCount(rows, 'row')} off My Files and resets the total saved. The files stay until you delete unlisted files.`}
           actions={[{ label: 'Clear', kind: 'danger', onPress: () => dispatch(clearHistory()) }]}
           onClose={close}
         />
@@ -102,7 +112,7 @@ function Housekeeping() {
       {asking === 'free' && held && (
         <Prompt
           title="Delete unlisted files?"
-          text={`This frees ${held}, and can't be undone. Your originals and any copies in the gallery stay.`}
+          text={`This frees ${held}, and can't be undone. A file that you never saved or shared has no other copy. Your originals are never touched.`}
           actions={[{ label: 'Delete', kind: 'danger', onPress: () => dispatch(freeUnlisted()) }]}
           onClose={close}
         />

@@ -1,7 +1,7 @@
 import { Notice } from '../components/Notice';
 import { retryWrite } from '../store/health';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { failureMessage } from '../utils/media/failure';
+import { failureMessage } from '../utils/text/messages';
 
 /** Stays on the screens that show stored things for as long as storage is failing. */
 export function StorageWarning() {

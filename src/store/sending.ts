@@ -30,7 +30,7 @@ const report =
     return dispatch(refreshOutputs());
   };
 
-const withFiles = (state: RootState, ids: string[]): DoneJob[] =>
+export const withFiles = (state: RootState, ids: string[]): DoneJob[] =>
   [...new Set(ids)]
     .map(id => state.history[id])
     .filter(job => job?.status === 'done')

@@ -1,0 +1,108 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ActionButton } from '../components/ActionButton';
+import { JobRow } from '../components/JobRow';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { SizeBars } from '../components/SizeBars';
+import type { StackProps } from '../navigators/routes';
+import { useAppDispatch, useAppSelector, useDeviceFacts } from '../store/hooks';
+import { isFileMissing } from '../store/outputs';
+import { retryQueue } from '../store/queue/ordering';
+import { selectOutcome, selectSummary, type Summary } from '../store/queue/outcome';
+import type { DoneJob } from '../store/storage/format';
+import { TOOL_WORDS } from '../utils/text/tools';
+import { formatBytes, formatCount } from '../utils/text/units';
+import { rowOf } from './describeJob';
+import { Problems } from './Problems';
+import { SendButtons } from './SendButtons';
+import { StorageWarning } from './StorageWarning';
+import { useFreshOutputs } from './useFreshOutputs';
+import { useKept } from './useKept';
+
+function Row({ job, onPress }: { job: DoneJob; onPress(): void }) {
+  const missing = useAppSelector(state => isFileMissing(state, job));
+  const { thumbnailUrl } = useDeviceFacts();
+  return <JobRow {...rowOf(job, missing, thumbnailUrl)} onPress={onPress} />;
+}
+
+function Totals({ tool, done, savedBytes, problems, cancelled }: Summary) {
+  const total = (size: 'sourceSizeBytes' | 'outputSizeBytes') =>
+    done.reduce((sum, job) => sum + job[size], 0);
+  const chosen = done.length + problems.length + cancelled.length;
+  const count = `${done.length} of ${formatCount(chosen, TOOL_WORDS[tool].makes)}`;
+  return (
+    <View style={styles.totals}>
+      <StorageWarning />
+      {done.length > 0 && (
+        <SizeBars
+          before={total('sourceSizeBytes')}
+          after={total('outputSizeBytes')}
+          figure={formatBytes(tool === 'compress' ? savedBytes : total('outputSizeBytes'))}
+          caption={tool === 'compress' ? 'saved' : 'in all'}
+          seal={`${count} ready`}
+          withChange
+        />
+      )}
+      <Problems of={problems} />
+      {cancelled.length > 0 && (
+        <Notice
+          text={`${formatCount(cancelled.length, 'video')} skipped or stopped`}
+          detail={cancelled.join(', ')}
+        />
+      )}
+    </View>
+  );
+}
+
+export function SummaryScreen({ navigation }: StackProps<'Summary'>) {
+  const dispatch = useAppDispatch();
+  // "Try other settings" on one of its files starts another queue, which is not this screen's.
+  const present = useAppSelector(state =>
+    selectOutcome(state)?.status === 'summary' ? selectSummary(state) : null,
+  );
+  const summary = useKept(present);
+
+  useFreshOutputs();
+
+  if (!summary) {
+    return null;
+  }
+  const { done, retryCount } = summary;
+  const leave = () => navigation.popTo('Tabs', { screen: 'Home' });
+  const retry = () => dispatch(retryQueue()) && navigation.replace('Processing');
+  const mayRetry = present !== null && retryCount > 0;
+  return (
+    <Screen
+      title="Summary"
+      ownScrolling
+      onBack={navigation.goBack}
+      corner={<ActionButton kind="plain" label="Done" onPress={leave} />}
+      footer={
+        (mayRetry || done.length > 0) && (
+          <>
+            {mayRetry && (
+              <ActionButton
+                kind={done.length > 0 ? 'outlined' : 'main'}
+                icon="refresh"
+                label={`Retry ${formatCount(retryCount, 'video')}`}
+                onPress={retry}
+              />
+            )}
+            {done.length > 0 && <SendButtons of="all" jobIds={done.map(job => job.id)} />}
+          </>
+        )
+      }
+    >
+      <FlatList
+        data={done}
+        keyExtractor={job => job.id}
+        renderItem={({ item }) => (
+          <Row job={item} onPress={() => navigation.navigate('Result', { jobId: item.id })} />
+        )}
+        ListHeaderComponent={<Totals {...summary} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { gap: 8, paddingHorizontal: 16, paddingBottom: 6 } });

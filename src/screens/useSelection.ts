@@ -1,0 +1,49 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** The rows that are ticked. It ends with Back, on leaving, and once the ticked rows are gone. */
+export function useSelection<Row extends { id: string }>(rows: Row[]) {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const selected = ids && rows.filter(row => ids.has(row.id));
+  if (ids && ids.size > 0 && selected?.length === 0) {
+    setIds(null);
+  }
+
+  const active = ids !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (active) {
+        const end = () => setIds(null);
+        const back =
+          Platform.OS === 'android'
+            ? BackHandler.addEventListener('hardwareBackPress', () => {
+                end();
+                return true;
+              })
+            : null;
+        return () => {
+          back?.remove();
+          end();
+        };
+      }
+    }, [active]),
+  );
+
+  const toggle = useCallback(
+    (id: string) =>
+      setIds(before => {
+        const after = new Set(before);
+        return after.delete(id) ? after : after.add(id);
+      }),
+    [],
+  );
+  return {
+    /** Null while no selection is being made. */
+    selected,
+    has: (id: string) => ids?.has(id),
+    toggle,
+    select: (some: Row[]) => setIds(new Set(some.map(row => row.id))),
+    end: () => setIds(null),
+  };
+}
