@@ -7,7 +7,7 @@ import {
   MIN_QUALITY_PCT,
   shortSideChoices,
   type CompressSettings,
-} from '../utils/media/tools/presets';
+} from '../utils/media/tools/compress';
 import { SettingRow } from './SettingRow';
 import { TARGET, useColours } from './theme';
 import { Words } from './Words';

@@ -1,75 +1,81 @@
-import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import Video from 'react-native-video';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { Glyph } from './Glyph';
-import { BLACK, CORNER, YELLOW } from './theme';
-import { Words } from './Words';
+import { BLACK, CORNER, TARGET, YELLOW } from './theme';
+
+const BUTTONS = {
+  play: { label: 'Play', icon: 'play' },
+  pause: { label: 'Pause', icon: 'pause' },
+  wait: { label: 'Stop making the preview', icon: null },
+};
 
 interface Props {
-  url: string;
-  posterUrl: string | null;
-  /** Off while another screen covers this one, so that the player holds no decoder. */
-  active: boolean;
+  /** The last one is on top. One beneath it shows until that has loaded, so nothing flickers. */
+  stillUrls: readonly string[];
+  /** For a file that has only sound. */
+  soundOnly?: boolean;
+  /** Null where the player has controls of its own. */
+  button: keyof typeof BUTTONS | null;
+  onPress(): void;
+  style: StyleProp<ViewStyle>;
+  /** The player, over the stills. */
+  children?: ReactNode;
 }
 
-/** A still until it is tapped. Players cannot show every format that FFmpeg can compress. */
-export function Preview({ url, posterUrl, active }: Props) {
-  const [state, setState] = useState<'still' | 'playing' | 'unplayable'>('still');
-  if (state === 'playing' && !active) {
-    setState('still');
-  }
+/** The black stage for a video. All of it is the button. */
+export function Preview({ stillUrls, soundOnly, button, onPress, style, children }: Props) {
+  const { label, icon } = BUTTONS[button ?? 'play'];
   return (
-    <View style={styles.frame}>
-      {state === 'playing' ? (
-        <Video
-          source={{ uri: url }}
-          controls
-          paused={false}
+    <View testID="preview" style={[styles.stage, style]}>
+      {soundOnly && <Glyph name="waveform" colour={YELLOW} size={56} />}
+      {stillUrls.map(uri => (
+        <Image
+          key={uri}
+          aria-hidden
+          source={{ uri }}
           resizeMode="contain"
-          ignoreSilentSwitch="ignore"
+          fadeDuration={0}
           style={styles.fill}
-          onError={() => setState('unplayable')}
-          // A browser plays the sound alone when it lacks the picture's codec.
-          onLoad={({ naturalSize }) => naturalSize.width === 0 && setState('unplayable')}
         />
-      ) : (
-        posterUrl && (
-          <Image aria-hidden source={{ uri: posterUrl }} resizeMode="contain" style={styles.fill} />
-        )
-      )}
-      {state === 'still' && (
+      ))}
+      {children}
+      {button && (
         <TouchableRipple
           role="button"
-          aria-label="Play"
-          onPress={() => setState('playing')}
+          aria-label={label}
+          onPress={onPress}
           rippleColor={`${YELLOW}22`}
           style={[styles.fill, styles.corner]}
         >
-          <View style={styles.play}>
-            <Glyph name="play" colour={BLACK} size={32} />
+          <View style={styles.button}>
+            {icon ? (
+              <Glyph name={icon} colour={BLACK} size={32} />
+            ) : (
+              <ActivityIndicator aria-hidden size={24} color={BLACK} />
+            )}
           </View>
         </TouchableRipple>
-      )}
-      {state === 'unplayable' && (
-        <Words kind="small" role="note" style={styles.note}>
-          This device can't play this format. That doesn't stop compression.
-        </Words>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    height: 200,
-    justifyContent: 'flex-end',
+  stage: {
+    alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: '#000000',
     borderRadius: CORNER,
   },
   fill: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
   corner: { alignItems: 'flex-start', justifyContent: 'flex-end' },
-  play: { padding: 8, backgroundColor: YELLOW },
-  note: { padding: 8, color: YELLOW, backgroundColor: BLACK },
+  button: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: YELLOW,
+  },
 });

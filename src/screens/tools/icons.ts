@@ -6,3 +6,6 @@ export const TOOL_ICONS: Record<Tool, string> = {
   audio: 'music-note',
   trim: 'content-cut',
 };
+
+/** Beside the words that say whether the picture is copied or encoded. */
+export const ROUTE_ICONS = { copy: 'lightning-bolt', encode: 'timer-sand' };

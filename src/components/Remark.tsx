@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { Glyph } from './Glyph';
+import { SmallAction } from './SmallAction';
+import { TARGET } from './theme';
+import { useTone, Words } from './Words';
+
+export interface RemarkAction {
+  label: string;
+  name?: string;
+  onPress(): void;
+}
+
+interface Props {
+  text: string;
+  icon?: string;
+  fault?: boolean;
+  /** The way out, beside the words. */
+  action?: RemarkAction;
+  /** Keeps a button's height without one, where it comes and goes. */
+  steady?: boolean;
+}
+
+/** A notice that is lean enough for a form's footer. */
+export function Remark({ text, icon = 'information-outline', fault, action, steady }: Props) {
+  const tone = fault ? 'fault' : 'ink';
+  const colour = useTone(tone);
+  return (
+    <View style={[styles.row, steady && styles.steady]}>
+      <Glyph name={fault ? 'alert' : icon} colour={colour} size={20} />
+      <Words
+        kind="small"
+        tone={tone}
+        role={fault ? 'alert' : 'note'}
+        aria-live="polite"
+        style={[styles.words, fault && styles.strong]}
+      >
+        {text}
+      </Words>
+      {action && <SmallAction {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  steady: { minHeight: TARGET, alignContent: 'center' },
+  words: { flexGrow: 1, flexBasis: 100 },
+  strong: { fontWeight: '700' },
+});

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { Chips } from '../../components/Chips';
+import { Section } from '../../components/Section';
+import {
+  DEFAULT_MP3_KBPS,
+  MP3_BITRATES_KBPS,
+  type AudioSettings,
+} from '../../utils/media/tools/audio';
+import { useSettings, type FormProps } from './formProps';
+import { onlyVideo } from './outlook';
+import { PartRow, PartStep } from './Part';
+import { ToolFrame } from './ToolFrame';
+
+const CAPTIONS = { 128: 'Smallest', 192: 'Balanced', 320: 'Best sound' };
+const CHOICES = MP3_BITRATES_KBPS.map(value => ({
+  value,
+  label: `${value} kbps`,
+  caption: CAPTIONS[value],
+}));
+
+export function AudioForm({ frame, earlier }: FormProps<'audio'>) {
+  const [settings, change] = useSettings<AudioSettings>(
+    earlier ?? { bitrateKbps: DEFAULT_MP3_KBPS, track: null, span: null },
+  );
+  const [choosingPart, setChoosingPart] = useState(false);
+  const request = { tool: 'audio', settings } as const;
+  const only = onlyVideo(frame.items);
+  if (only && choosingPart) {
+    return (
+      <PartStep
+        item={only}
+        request={request}
+        onChange={span => change({ span })}
+        onClose={() => setChoosingPart(false)}
+      />
+    );
+  }
+  const hasSound = only !== null && only.source.sounds.length > 0;
+  return (
+    <ToolFrame
+      {...frame}
+      request={request}
+      onTrack={track => change({ track })}
+      rows={hasSound && <PartRow span={settings.span} onPress={() => setChoosingPart(true)} />}
+    >
+      <Section title="Bitrate">
+        <Chips
+          label="Bitrate"
+          choices={CHOICES}
+          chosen={settings.bitrateKbps}
+          onChoose={bitrateKbps => change({ bitrateKbps })}
+        />
+      </Section>
+    </ToolFrame>
+  );
+}

@@ -1,0 +1,100 @@
+import { memo, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Section } from '../../components/Section';
+import { VideoLine, type VideoLineProps } from '../../components/VideoLine';
+import { Words } from '../../components/Words';
+import type { Item } from '../../store/draft';
+import { estimatedBytes } from '../../utils/media/plan/estimate';
+import type { ToolRequest } from '../../utils/media/tools/catalogue';
+import { describeFailure, failureMessage } from '../../utils/text/messages';
+import { planNotices } from '../../utils/text/notices';
+import { describePlan } from '../../utils/text/plans';
+import { formatBytes, formatCount } from '../../utils/text/units';
+import { planFor, type Outlook } from './outlook';
+
+/** Stands where one video has its preview. */
+export function BatchTotal({ items, outlook }: { items: readonly Item[]; outlook: Outlook }) {
+  const { plans, beforeBytes, stillReading } = outlook;
+  const leftOut = items.length - plans.length - stillReading;
+  return (
+    <View accessible>
+      <View style={styles.row}>
+        <Words kind="figure">{formatCount(items.length - leftOut, 'video')}</Words>
+        <Words kind="action">{formatBytes(beforeBytes)} now</Words>
+      </View>
+      {stillReading > 0 && (
+        <Words kind="small" tone="muted">
+          Reading {stillReading} more. You can start already.
+        </Words>
+      )}
+      {leftOut > 0 && (
+        <Words kind="small" tone="fault">
+          {leftOut} left out. The list below says why.
+        </Words>
+      )}
+    </View>
+  );
+}
+
+function lineFor(item: Item, request: ToolRequest): VideoLineProps {
+  const { name } = item;
+  if (item.status !== 'ready') {
+    return item.status === 'reading'
+      ? { name, text: 'Reading…' }
+      : { name, text: failureMessage(item.code), fault: true };
+  }
+  const { plan, refusal } = planFor(item.source, request);
+  if (!plan) {
+    return { name, text: describeFailure(refusal), fault: true };
+  }
+  const instant = request.tool === 'convert' && plan.video?.mayCopy ? ' · instant' : '';
+  const text = [
+    `${formatBytes(item.source.sizeBytes)} → ${describePlan(request.tool, plan)}${instant}`,
+    ...planNotices(request.tool, item.source, plan).map(notice => notice.text),
+  ].join('\n');
+  return { name, text, estimate: formatBytes(estimatedBytes(plan)) };
+}
+
+interface Props {
+  items: readonly Item[];
+  request: ToolRequest;
+}
+
+const Lines = memo(function AllLines({ items, request }: Props) {
+  const lines = items.map((item, place) => ({ place, line: lineFor(item, request) }));
+  const list = (title: string, fault: boolean) => {
+    const some = lines.filter(({ line }) => Boolean(line.fault) === fault);
+    return (
+      some.length > 0 && (
+        <Section title={title}>
+          <View role="list" aria-label={title}>
+            {some.map(({ place, line }) => (
+              <VideoLine key={place} {...line} />
+            ))}
+          </View>
+        </Section>
+      )
+    );
+  };
+  return (
+    <>
+      {list('Left out', true)}
+      {list('Videos', false)}
+    </>
+  );
+});
+
+/** Each video's own line. They are drawn after the controls, so that 200 hold up no tap. */
+export function BatchLines({ items, request }: Props) {
+  return <Lines items={useDeferredValue(items)} request={useDeferredValue(request)} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chips } from '../../components/Chips';
+import { CustomControls } from '../../components/CustomControls';
+import { LimitControls } from '../../components/LimitControls';
+import { isReady } from '../../store/draft';
+import { useAppSelector } from '../../store/hooks';
+import { shortSide } from '../../utils/media/source/facts';
+import { PRESETS, settingsFor, type Preset } from '../../utils/media/tools/compress';
+import { STEP_MS } from '../../utils/media/tools/range';
+import { PRESET_LABELS } from '../../utils/text/tools';
+import { formatBytes, formatResolution } from '../../utils/text/units';
+import { useSettings, type FormProps } from './formProps';
+import { MuteRow } from './MuteRow';
+import { onlyVideo, outlookFor } from './outlook';
+import { PartRow, PartStep } from './Part';
+import { ToolFrame } from './ToolFrame';
+
+export function CompressForm({ frame, earlier }: FormProps<'compress'>) {
+  const { defaultPreset, limitBytes } = useAppSelector(state => state.prefs);
+  const [settings, change] = useSettings(earlier ?? { ...settingsFor(defaultPreset), limitBytes });
+  const [choosingPart, setChoosingPart] = useState(false);
+  const [limitUsable, setLimitUsable] = useState(true);
+  const [revealed, setRevealed] = useState(false);
+  const { items } = frame;
+  const { preset, span, mute } = settings;
+  const request = { tool: 'compress', settings } as const;
+  const only = onlyVideo(items);
+
+  function choose(chosen: Preset) {
+    if (chosen !== preset) {
+      change({ preset: chosen });
+      setLimitUsable(true);
+      setRevealed(chosen === 'fit' || chosen === 'custom');
+    }
+  }
+
+  function shorten(longestMs: number | null) {
+    if (longestMs !== null) {
+      const startMs = span?.startMs ?? 0;
+      change({ span: { startMs, endMs: startMs + Math.floor(longestMs / STEP_MS) * STEP_MS } });
+    }
+    setLimitUsable(true);
+    setChoosingPart(true);
+  }
+
+  function captionOf(each: Preset) {
+    if (each === 'fit') {
+      return `${formatBytes(settings.limitBytes)}${only ? '' : ' each'}`;
+    }
+    if (each === 'custom') {
+      return 'Set it yourself';
+    }
+    const { plans, afterBytes } = outlookFor(items, {
+      tool: 'compress',
+      // Sound that cannot be read has to be muted, so that is the size to expect.
+      settings: {
+        ...settingsFor(each),
+        span,
+        track: settings.track,
+        mute: mute || Boolean(only?.source.soundUnreadable),
+      },
+    });
+    const video = plans[0]?.video;
+    return video
+      ? `${only ? `${formatResolution(video.to)}\n` : ''}${formatBytes(afterBytes)}`
+      : undefined;
+  }
+
+  if (only && choosingPart) {
+    return (
+      <PartStep
+        item={only}
+        request={request}
+        onChange={part => change({ span: part })}
+        onClose={() => setChoosingPart(false)}
+      />
+    );
+  }
+  const sides = items
+    .filter(isReady)
+    .map(({ source }) => (source.video ? shortSide(source.video.picture) : 0));
+  return (
+    <ToolFrame
+      {...frame}
+      request={request}
+      onTrack={track => change({ track })}
+      unfinished={!limitUsable}
+      followEnd={revealed}
+      waysOut={{ onFit: () => choose('fit'), onShorten: preset === 'fit' ? shorten : undefined }}
+      rows={
+        <View>
+          {preset === 'custom' && (
+            <CustomControls
+              settings={settings}
+              sourceShortSide={Math.max(...sides)}
+              onChange={change}
+            />
+          )}
+          <MuteRow items={items} mute={mute} onChange={muted => change({ mute: muted })} />
+          {only && <PartRow span={span} onPress={() => shorten(null)} />}
+        </View>
+      }
+    >
+      <Chips
+        label="Preset"
+        columns={3}
+        choices={PRESETS.map(value => ({
+          value,
+          label: PRESET_LABELS[value],
+          caption: captionOf(value),
+        }))}
+        chosen={preset}
+        onChoose={choose}
+      />
+      {preset === 'fit' && (
+        <LimitControls
+          initialBytes={settings.limitBytes}
+          onChange={bytes => {
+            setLimitUsable(bytes !== null);
+            change({ limitBytes: bytes ?? settings.limitBytes });
+          }}
+        />
+      )}
+    </ToolFrame>
+  );
+}

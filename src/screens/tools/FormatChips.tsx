@@ -1,0 +1,29 @@
+import { Chips } from '../../components/Chips';
+import { Section } from '../../components/Section';
+import { Words } from '../../components/Words';
+import { VIDEO_CONTAINERS, type VideoContainer } from '../../utils/media/formats';
+import { formatName } from '../../utils/text/tools';
+
+const WHERE_IT_PLAYS: Record<VideoContainer, string> = {
+  mp4: 'MP4 plays almost everywhere: phones, chats, browsers and TVs.',
+  mkv: 'MKV plays on Android, in VLC and on many TVs. An iPhone needs an app for it.',
+  avi: 'AVI is for old TVs, DVD players and car screens. Files are larger.',
+  mov: "MOV is for iPhones, Macs and Apple's editors.",
+  webm: 'WEBM plays in browsers and on Android. An iPhone needs an app for it.',
+};
+
+const CHOICES = VIDEO_CONTAINERS.map(value => ({ value, label: formatName(value) }));
+
+export function FormatChips(props: {
+  chosen: VideoContainer;
+  onChoose(container: VideoContainer): void;
+}) {
+  return (
+    <Section title="Format">
+      <Chips label="Format" choices={CHOICES} {...props} />
+      <Words kind="small" tone="muted" aria-live="polite">
+        {WHERE_IT_PLAYS[props.chosen]}
+      </Words>
+    </Section>
+  );
+}

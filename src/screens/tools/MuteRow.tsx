@@ -1,0 +1,23 @@
+import { SettingRow } from '../../components/SettingRow';
+import type { Item } from '../../store/draft';
+import { onlyVideo } from './outlook';
+
+interface Props {
+  items: readonly Item[];
+  mute: boolean;
+  onChange(mute: boolean): void;
+}
+
+export function MuteRow({ items, mute, onChange }: Props) {
+  const source = onlyVideo(items)?.source;
+  const silent = source?.sounds.length === 0 && !source.soundUnreadable;
+  return (
+    <SettingRow
+      title="Mute"
+      caption={silent ? 'This video has no sound' : 'Leave the sound out'}
+      control={mute}
+      disabled={silent}
+      onPress={() => onChange(!mute)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { FileFacts } from '../../components/FileFacts';
+import type { ReadyItem } from '../../store/draft';
+import { formatBytes, formatLength } from '../../utils/text/units';
+import { ClipPlayer } from '../ClipPlayer';
+
+export function SourceFacts({ item: { name, source } }: { item: ReadyItem }) {
+  const picture = source.video?.picture;
+  return (
+    <FileFacts
+      name={name}
+      facts={[
+        formatBytes(source.sizeBytes),
+        formatLength(source.durationMs),
+        picture ? `${picture.width}\u00a0×\u00a0${picture.height}` : 'Sound only',
+      ]}
+    />
+  );
+}
+
+export function SourceCard({ item }: { item: ReadyItem }) {
+  return (
+    <ClipPlayer
+      clip={item}
+      url={item.video.previewUrl}
+      picture={item.source.video?.picture ?? null}
+    >
+      <SourceFacts item={item} />
+    </ClipPlayer>
+  );
+}

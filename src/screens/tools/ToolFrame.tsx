@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import type { ToolRequest } from '../../utils/media/tools/catalogue';
+import { planNotices } from '../../utils/text/notices';
+import { TOOL_WORDS } from '../../utils/text/tools';
+import { formatCount } from '../../utils/text/units';
+import { BatchLines, BatchTotal } from './Batch';
+import { Forecast, type WaysOut } from './Forecast';
+import type { Frame } from './formProps';
+import { TOOL_ICONS } from './icons';
+import { onlyVideo, outlookFor, planFor } from './outlook';
+import { SourceCard } from './SourceCard';
+import { TrackChips } from './TrackChips';
+
+interface Props extends Frame {
+  request: ToolRequest;
+  onTrack(track: number | null): void;
+  /** The tool's main choice. */
+  children: ReactNode;
+  /** Further settings, under what is said about that choice. */
+  rows?: ReactNode;
+  /** In the footer, over the estimate. */
+  remark?: ReactNode;
+  waysOut?: WaysOut;
+  /** `children` show the video themselves. */
+  ownPreview?: boolean;
+  /** A field holds what cannot be used, and says so itself. */
+  unfinished?: boolean;
+  /** Scrolls to controls that have just appeared. */
+  followEnd?: boolean;
+}
+
+/** What the form of every tool has, for one video or for several. */
+export function ToolFrame(props: Props) {
+  const { items, request, children, rows, remark, waysOut, ownPreview, unfinished } = props;
+  const { tool } = request;
+  const { label } = TOOL_WORDS[tool];
+  const only = onlyVideo(items);
+  const outlook = outlookFor(items, request);
+  const count = outlook.plans.length + outlook.stillReading;
+  const plan = only && planFor(only.source, request).plan;
+  const changes = plan ? planNotices(tool, only.source, plan) : [];
+  return (
+    <Screen
+      title={label}
+      onBack={props.onBack}
+      followEnd={props.followEnd && only !== null}
+      footer={
+        <>
+          {remark}
+          {!unfinished && <Forecast items={items} request={request} waysOut={waysOut} />}
+          <ActionButton
+            kind="main"
+            icon={TOOL_ICONS[tool]}
+            label={only || count === 0 ? label : `${label} ${formatCount(count, 'video')}`}
+            disabled={count === 0 || unfinished}
+            onPress={() => props.onStart(request)}
+          />
+        </>
+      }
+    >
+      {only ? (
+        !ownPreview && <SourceCard item={only} />
+      ) : (
+        <BatchTotal items={items} outlook={outlook} />
+      )}
+      {children}
+      {changes.map(({ kind, text }) => kind === 'change' && <Notice key={text} text={text} />)}
+      <TrackChips
+        items={items}
+        request={request}
+        notice={changes.find(({ kind }) => kind === 'tracks')?.text}
+        onChoose={props.onTrack}
+      />
+      {rows}
+      {!only && <BatchLines items={items} request={request} />}
+    </Screen>
+  );
+}

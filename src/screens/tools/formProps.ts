@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import type { Item } from '../../store/draft';
+import type { SettingsOf, Tool, ToolRequest } from '../../utils/media/tools/catalogue';
+
+/** What a form hands on to its frame as it is. */
+export interface Frame {
+  items: readonly Item[];
+  onStart(request: ToolRequest): void;
+  onBack(): void;
+}
+
+export interface FormProps<T extends Tool> {
+  frame: Frame;
+  /** A job's settings, after "Try other settings". */
+  earlier: SettingsOf[T] | null;
+}
+
+/** A form's settings, and a function that changes some of them. */
+export function useSettings<Settings>(initial: Settings) {
+  const [settings, setSettings] = useState(initial);
+  const change = (changes: Partial<Settings>) => setSettings(before => ({ ...before, ...changes }));
+  return [settings, change] as const;
+}

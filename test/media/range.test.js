@@ -1,0 +1,155 @@
+import fc from 'fast-check';
+import { lengthMs, spanFault } from '../../src/utils/media/plan/span';
+import {
+  dragged,
+  firstSpan,
+  fromNearestKeyframe,
+  fullSpan,
+  lastSpan,
+  moved,
+  setAt,
+  settled,
+  stepped,
+  viewFor,
+} from '../../src/utils/media/tools/range';
+import { formatTime, parseTime } from '../../src/utils/text/time';
+
+const HOUR = 3_600_000;
+const span = (startMs, endMs) => ({ startMs, endMs });
+const holds = property => fc.assert(property, { seed: 10, numRuns: 1500 });
+
+const between = (min, max) => fc.double({ min, max, noNaN: true });
+const duration = fc.oneof(
+  fc.integer({ min: 30, max: 3000 }),
+  fc.integer({ min: 3000, max: 24 * HOUR }),
+  fc.integer({ min: 100, max: 200_000 }).map(thirds => thirds / 3),
+);
+const edge = fc.constantFrom('startMs', 'endMs');
+/** A share of the video's length, also beyond both of its ends. */
+const place = fc.integer({ min: -200, max: 1200 }).map(thousandths => thousandths / 1000);
+
+const drag = fc.oneof(
+  fc.tuple(edge, place).map(
+    ([e, at]) =>
+      (now, ms) =>
+        dragged(now, e, at * ms, ms),
+  ),
+  place.map(at => (now, ms) => moved(now, at * ms, ms)),
+  between(-400, 400).map(off => now => settled(now, [Math.max(0, now.startMs + off)], 500)),
+);
+const typed = (now, e, text, ms) => {
+  const time = parseTime(text);
+  return (time !== null && setAt(now, e, time, ms)) || now;
+};
+const edit = fc.oneof(
+  drag,
+  fc.tuple(edge, fc.constantFrom(-1, 1)).map(
+    ([e, by]) =>
+      (now, ms) =>
+        stepped(now, e, by, ms),
+  ),
+  fc.constantFrom(firstSpan, lastSpan, fullSpan).map(chip => (_, ms) => chip(ms)),
+  fc.tuple(edge, place).map(
+    ([e, at]) =>
+      (now, ms) =>
+        typed(now, e, formatTime(at * ms), ms),
+  ),
+  fc.tuple(edge, fc.string({ unit: fc.constantFrom(...'0125:., -x'), maxLength: 6 })).map(
+    ([e, text]) =>
+      (now, ms) =>
+        typed(now, e, text, ms),
+  ),
+);
+
+function throughout(edits, check) {
+  return fc.property(duration, fc.array(edits, { maxLength: 25, size: 'max' }), (ms, run) => {
+    let now = fullSpan(ms);
+    let view = now;
+    return run.every(change => {
+      now = change(now, ms);
+      view = viewFor(now, view, ms);
+      return check(now, ms, view);
+    });
+  });
+}
+
+test('after any run of drags, steps, chips and typing, 0 ≤ start < end ≤ length', () => {
+  holds(
+    throughout(edit, ({ startMs, endMs }, ms) => startMs >= 0 && startMs < endMs && endMs <= ms),
+  );
+});
+
+test('what is shown parses back to itself, and typing it again changes nothing', () => {
+  holds(
+    throughout(edit, (now, ms) =>
+      ['startMs', 'endMs'].every(e => {
+        const shown = formatTime(now[e]);
+        return formatTime(parseTime(shown)) === shown && typed(now, e, shown, ms) === now;
+      }),
+    ),
+  );
+});
+
+test('dragging alone never makes a span that is too short to cut', () => {
+  holds(throughout(drag, (now, ms) => ms < 500 || spanFault(now, ms) === null));
+});
+
+test('the view lies within the video, holds the span, and then stays as it is', () => {
+  holds(
+    throughout(
+      edit,
+      (now, ms, view) =>
+        view.startMs >= 0 &&
+        view.startMs <= now.startMs &&
+        view.endMs >= now.endMs &&
+        view.endMs <= ms &&
+        viewFor(now, view, ms) === view,
+    ),
+  );
+});
+
+test('the chips take 15 s from either end, or all of a shorter video', () => {
+  expect([firstSpan(60_020), lastSpan(60_020)]).toEqual([span(0, 15_000), span(45_020, 60_020)]);
+  expect([firstSpan(10_000), lastSpan(10_000)]).toEqual([span(0, 10_000), span(0, 10_000)]);
+});
+
+test('a handle stops half a second from the other, and a stepper a tenth', () => {
+  expect(dragged(span(0, 5000), 'startMs', 9000, 10_000)).toEqual(span(4500, 5000));
+  expect(dragged(span(5000, 9000), 'endMs', 0, 10_000)).toEqual(span(5000, 5500));
+  expect(stepped(span(5000, 5200), 'endMs', -1, 10_000)).toEqual(span(5000, 5100));
+  expect(stepped(span(5000, 5100), 'endMs', -1, 10_000)).toEqual(span(5000, 5100));
+});
+
+test('a span can be typed that is too short, for the form to refuse', () => {
+  const short = setAt(setAt(fullSpan(10_000), 'startMs', 5000, 10_000), 'endMs', 5200, 10_000);
+  expect([short, spanFault(short, 10_000)]).toEqual([span(5000, 5200), 'SPAN_TOO_SHORT']);
+});
+
+test('an edge that is set past the other takes it along, and one outside the video is refused', () => {
+  expect(setAt(span(0, 15_000), 'startMs', 60_000, HOUR)).toEqual(span(60_000, 75_000));
+  expect(setAt(span(60_000, 75_000), 'endMs', 20_000, HOUR)).toEqual(span(5000, 20_000));
+  expect(setAt(span(0, 5000), 'endMs', 10_100, 10_060)).toEqual(span(0, 10_060));
+  expect(setAt(span(0, 5000), 'endMs', 10_200, 10_060)).toBeNull();
+  expect(setAt(span(0, 5000), 'startMs', 10_000, 10_000)).toBeNull();
+  expect(setAt(span(0, 5000), 'endMs', 0, 10_000)).toBeNull();
+});
+
+test('a span that is moved keeps its length at both ends of the video', () => {
+  expect(moved(span(2000, 5000), -900, 10_020)).toEqual(span(0, 3000));
+  expect(moved(span(2000, 5000), 9000, 10_020)).toEqual(span(7020, 10_020));
+});
+
+test('a start settles only on a keyframe that is very near, and leaves enough to cut', () => {
+  const keyframes = [0, 2002, 4004];
+  expect(settled(span(2100, 9000), keyframes, 200)).toEqual(span(2002, 9000));
+  expect(settled(span(2300, 9000), keyframes, 200)).toEqual(span(2300, 9000));
+  expect(settled(span(2900, 9000), keyframes, 60_000)).toEqual(span(2900, 9000));
+  expect(settled(span(2000, 9000), keyframes, 0)).toEqual(span(2000, 9000));
+  expect(fromNearestKeyframe(span(3900, 4400), keyframes)).toEqual(span(2002, 4400));
+});
+
+test('ten seconds of an hour take up over a third of the filmstrip', () => {
+  const view = viewFor(span(1_800_000, 1_810_000), fullSpan(HOUR), HOUR);
+  expect(lengthMs(view)).toBe(25_000);
+  expect(viewFor(fullSpan(HOUR), view, HOUR)).toEqual(fullSpan(HOUR));
+});
