@@ -1,67 +1,54 @@
 #!/usr/bin/env node
-import { estimatedBytes } from '../src/utils/media/plan/estimate';
-import { asFailure, Failure } from '../src/utils/media/failure';
-import { pictureNotices, sizeNotices } from '../src/utils/text/notices';
-import { describeChange } from '../src/utils/text/savings';
-import { formatBytes } from '../src/utils/text/units';
-import { compressFile, type Listener } from './compressFile';
+import { mkdir } from 'node:fs/promises';
+import { asFailure } from '../src/utils/media/failure';
 import { findFfmpeg } from './ffmpeg';
-import { parseCompressOptions, USAGE } from './options';
+import { parseOptions } from './options';
+import { processFile } from './processFile';
 import { stopSignal } from './stopSignal';
+import { drawLine, errorText, listener, resultJson, resultText } from './terminal';
+import { USAGE } from './usage';
 import { createWorkshop } from './workshop';
 
-const BAR_CELLS = 30;
-
-function drawLine(text: string): void {
-  if (process.stderr.isTTY) {
-    process.stderr.write(`\r\x1b[K${text}`);
-  }
-}
-
-const terminal: Listener = {
-  onPlan(plan) {
-    if (process.stderr.isTTY) {
-      const estimate = `Estimated size: ${formatBytes(estimatedBytes(plan))}`;
-      console.error([...pictureNotices(plan), ...sizeNotices(plan), estimate].join('\n'));
-    }
-  },
-  onProgress(fraction) {
-    const bar = '#'.repeat(Math.floor(fraction * BAR_CELLS)).padEnd(BAR_CELLS, '-');
-    drawLine(`[${bar}] ${Math.floor(fraction * 100)}%`);
-  },
-};
-
-async function compress(args: string[]): Promise<void> {
-  const options = parseCompressOptions(args);
+async function runTool(args: string[]): Promise<void> {
+  const options = parseOptions(args);
+  const { inputs, outDir, json } = options;
   const workshop = createWorkshop(findFfmpeg());
-  const result = await compressFile(workshop, options, terminal, stopSignal()).finally(() =>
-    drawLine(''),
-  );
-  const { output, sourceBytes, sizeBytes } = result;
-  const sizes = `${formatBytes(sourceBytes)} → ${formatBytes(sizeBytes)}`;
-  console.log(
-    options.json
-      ? JSON.stringify(result)
-      : `${output}\n${sizes}, ${describeChange(sourceBytes, sizeBytes)}`,
-  );
+  const signal = stopSignal();
+  if (outDir !== undefined) {
+    await mkdir(outDir, { recursive: true });
+  }
+  for (const input of inputs) {
+    try {
+      const result = await processFile(workshop, input, options, { listener, signal }).finally(() =>
+        drawLine(''),
+      );
+      console.log(json ? resultJson(input, result) : resultText(result));
+    } catch (error) {
+      if (outDir === undefined || signal.aborted) {
+        throw error;
+      }
+      process.exitCode = 1;
+      if (json) {
+        console.log(JSON.stringify({ input, error: errorText(error) }));
+      } else {
+        console.error(`${input}: ${errorText(error)}`);
+      }
+    }
+  }
 }
 
 const args = process.argv.slice(2);
 try {
   if (args.length === 0) {
-    // Loaded late, so that `compress` does not pay for the web server.
+    // Loaded late, so that the tools do not pay for the web server.
     const { serve } = await import('./host/serve');
     await serve(findFfmpeg(), stopSignal());
   } else if (args.includes('--help') || args.includes('-h')) {
     console.log(USAGE);
   } else {
-    await compress(args);
+    await runTool(args);
   }
 } catch (error) {
-  const { code, message, detail } = asFailure(error);
-  console.error(code === 'UNEXPECTED' && error instanceof Error ? error.message : message);
-  if (error instanceof Failure && detail && process.env.VIDEO_COMPRESSOR_DEBUG) {
-    console.error(detail);
-  }
-  process.exitCode = code === 'CANCELLED' ? 130 : 1;
+  console.error(errorText(error));
+  process.exitCode = asFailure(error).code === 'CANCELLED' ? 130 : 1;
 }

@@ -3,7 +3,8 @@ import { rmSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 
-const OLDEST_MAJOR = 7;
+/** FFmpeg 7 does not report frames that fail to decode, so damage would pass as a frozen picture. */
+const OLDEST_MAJOR = 8;
 const INSTALLED_VERSION = '9.0.2';
 
 function isRecent(folder: string): boolean {

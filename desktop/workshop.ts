@@ -1,19 +1,18 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { rm, writeFile } from 'node:fs/promises';
+import { spawn } from 'node:child_process';
+import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
+import { setImmediate } from 'node:timers/promises';
 import { DESKTOP_ENCODERS } from '../src/utils/media/ffmpeg/encoders';
 import type { Exit, Session, Workshop } from '../src/utils/media/job/workshop';
 import { Failure } from '../src/utils/media/failure';
+import { tetherProcess } from './tether';
 
 const LOG_CHARACTERS = 8000;
 const PROGRESS = ['-progress', 'pipe:1', '-stats_period', '0.2'];
 
-/** The job steps' platform in Node. `onEncoder` is told of each ffmpeg that it starts. */
-export function createWorkshop(
-  ffmpegFolder: string,
-  onEncoder?: (child: ChildProcess) => void,
-): Workshop {
+/** The job steps' platform in Node. */
+export function createWorkshop(ffmpegFolder: string): Workshop {
   function start(program: string, args: string[], onLine: (line: string) => void): Session {
     const child = spawn(join(ffmpegFolder, program), args, { stdio: ['ignore', 'pipe', 'pipe'] });
     let log = '';
@@ -21,13 +20,16 @@ export function createWorkshop(
       log = (log + text).slice(-LOG_CHARACTERS);
     });
     createInterface({ input: child.stdout }).on('line', onLine);
-    if (program === 'ffmpeg') {
-      child.once('spawn', () => onEncoder?.(child));
+    // ffprobe ends by itself, at its next write to us.
+    if (program === 'ffmpeg' && child.pid !== undefined) {
+      child.once('exit', tetherProcess(child.pid));
     }
     return {
       exit: new Promise<Exit>((settle, reject) => {
         child.once('error', error => reject(new Failure('ENGINE_UNAVAILABLE', error.message)));
-        child.once('close', code => settle({ code: code ?? -1, log }));
+        child.once('close', (code, signal) =>
+          settle({ code: code ?? -1, log, signal: signal ?? undefined }),
+        );
       }),
       // A cancelled output is deleted, so there is nothing for FFmpeg to finish.
       cancel: () => child.kill('SIGKILL'),
@@ -48,6 +50,14 @@ export function createWorkshop(
         }),
     },
     encoders: DESKTOP_ENCODERS,
+    failedRoutes: new Set(),
+    read: path => readFile(path, 'latin1'),
+    size: path =>
+      stat(path).then(
+        ({ size }) => size,
+        () => null,
+      ),
+    breathe: () => setImmediate(),
     write: (path, text) => writeFile(path, text),
     remove: path => rm(path, { force: true }),
     everySecond(tick) {

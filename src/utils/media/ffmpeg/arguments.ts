@@ -1,75 +1,81 @@
-import type { Encoder } from './encoders';
-import { escapeOnce } from './escape';
-import { ownRotation, pictureFilters, shrinkFactor } from './filters';
-import { inputArguments } from './input';
-import type { Plan, VideoPlan } from '../plan/plan';
+import { FORMATS } from '../formats';
+import { estimatedBytes, frameCount } from '../plan/estimate';
+import { pictureMs, type Plan, type VideoPlan } from '../plan/plan';
 import { shortSide } from '../source/facts';
+import { escapeOnce } from './escape';
+import { ownRotation } from './filters';
+import { readingArguments, seconds } from './input';
+import { copiedPicture, encodedPicture } from './picture';
+import type { Run } from './run';
 import { soundArguments } from './sound';
 
-export interface Attempt {
-  encoder: Encoder;
-  bitrateBps: number;
-  outputPath: string;
-  tablePath: string;
-}
+/** The most that MP4's index takes for one frame, and besides. */
+const INDEX_BYTES = { frame: 48, header: 32_768 };
 
-/** x264 counts in whole kbps. */
-const MIN_BITRATE_BPS = 2000;
-
-/** Smoothing frames that no other frame builds on is wasted when they are shrunk anyway. */
-const decoding = (video: VideoPlan, encoder: Encoder) => [
-  ...(encoder.decoding ?? []),
-  ...(shrinkFactor(video) >= 1.4 ? ['-skip_loop_filter:v', 'noref'] : []),
-  ...ownRotation(video.from),
-];
-
-/** Handing a small picture out to many threads costs more than it saves. */
-const filterThreads = (video: VideoPlan) =>
-  shortSide(video) <= 720 ? ['-filter_threads', '2'] : [];
-
-function picture(video: VideoPlan, attempt: Attempt): string[] {
-  const { encoder } = attempt;
-  const bitrateBps = Math.max(MIN_BITRATE_BPS, Math.round(attempt.bitrateBps));
-  const filters = [
-    ...(video.dropsFrames ? [`fps=${video.frameRate}`] : []),
-    ...pictureFilters(video, encoder.pixelFormat, attempt.tablePath),
-  ];
+function decoding({ plan, route }: Run, { from, to }: VideoPlan): string[] {
+  // Healthy files have a few frames that fail to decode. More would show as a frozen picture.
+  const damage = Math.min(0.9, 0.01 + (500 + from.leadInMs) / Math.max(1, pictureMs(plan)));
   return [
-    ...['-map', `0:${video.index}`, '-vf', filters.join(',')],
-    // Repeats frames after the filters, to fill a variable rate's pauses and a late start.
-    ...['-fps_mode', 'cfr', '-r', String(video.frameRate)],
-    ...['-c:v', encoder.name, '-b:v', String(bitrateBps)],
-    ...encoder.options({ bitrateBps, frameRate: video.frameRate, durationMs: video.endMs }),
+    ...['-max_error_rate', damage.toFixed(3)],
+    // Handing a small picture out to many threads costs more than it saves.
+    ...(shortSide(to) <= 720 ? ['-filter_threads', '2'] : []),
+    ...route.decoder,
+    // Smoothing frames that no other frame builds on is wasted when they are shrunk anyway.
+    ...(from.picture.width / to.width >= 1.4 ? ['-skip_loop_filter:v', 'noref'] : []),
+    ...ownRotation(from.picture),
   ];
 }
 
-const metadata = ({ capturedAt }: Plan) => [
+const metadata = ({ container, source: { capturedAt } }: Plan) => [
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
-  ...(capturedAt ? ['-metadata', `creation_time=${capturedAt}`] : []),
+  ...(capturedAt ? ['-metadata', `${FORMATS[container].dateTag}=${capturedAt}`] : []),
 ];
 
-/** Healthy files have a few frames that fail to decode. More would show as a frozen picture. */
-function damageLimit({ durationMs, leadInMs }: VideoPlan): string[] {
-  const share = Math.min(0.9, 0.01 + (500 + leadInMs) / durationMs);
-  return ['-max_error_rate', share.toFixed(3)];
+/** Moving the index to the front writes the file twice. Where it is a trifle, a copy leaves room for it. */
+function indexFirst({ plan, route }: Run): string[] {
+  const room = Math.ceil(INDEX_BYTES.header + INDEX_BYTES.frame * frameCount(plan));
+  const reserves =
+    !route.encoder && plan.limitBytes === null && room < estimatedBytes(plan) * 0.004;
+  return reserves ? ['-moov_size', String(room)] : ['-movflags', '+faststart'];
 }
 
-const output = ({ encoder, outputPath }: Attempt) =>
-  encoder.viaTee
-    ? [
-        ...['-flags:a', '+global_header', '-f', 'tee'],
-        `[f=mp4:movflags=+faststart]${escapeOnce(`file:${outputPath}`)}`,
-      ]
-    : ['-movflags', '+faststart', '-f', 'mp4', `file:${outputPath}`];
+function output(run: Run): string[] {
+  const { muxer, hasIndex, steadyRate } = FORMATS[run.plan.container];
+  const file = `file:${run.outputPath}`;
+  if (hasIndex && run.route.encoder?.viaTee) {
+    return [
+      '-flags:a',
+      '+global_header',
+      '-f',
+      'tee',
+      `[f=${muxer}:movflags=+faststart]${escapeOnce(file)}`,
+    ];
+  }
+  return [
+    ...(hasIndex ? indexFirst(run) : []),
+    // Otherwise MP3's delay puts the picture two frames late.
+    ...(steadyRate && run.plan.video ? ['-avoid_negative_ts', 'disabled'] : []),
+    ...['-f', muxer, file],
+  ];
+}
 
-export const encodeArguments = (plan: Plan, attempt: Attempt, inputUrl: string): string[] => [
-  ...['-nostdin', '-y'],
-  ...damageLimit(plan.video),
-  ...filterThreads(plan.video),
-  ...decoding(plan.video, attempt.encoder),
-  ...inputArguments(inputUrl),
-  ...picture(plan.video, attempt),
-  ...(plan.audio ? soundArguments(plan.audio) : []),
-  ...metadata(plan),
-  ...output(attempt),
-];
+export function runArguments(run: Run, inputUrl: string): string[] {
+  const { plan, route, stretch, seekMs, pass } = run;
+  const { source, video, audio } = plan;
+  const sounds = pass === 1 ? null : audio;
+  const tracks = [...(video ? [video.from] : []), ...(sounds?.from ?? [])];
+  return [
+    ...['-nostdin', '-y'],
+    ...(video && route.encoder ? decoding(run, video) : []),
+    ...readingArguments({ source, tracks, seekMs, originMs: stretch.originMs }, inputUrl),
+    ...(!video
+      ? []
+      : route.encoder
+        ? encodedPicture(run, video, route.encoder)
+        : copiedPicture(run, video)),
+    ...(sounds ? soundArguments(run, sounds) : []),
+    // The filters make the cut. This only stops the reading.
+    ...(plan.span ? ['-t', seconds(plan.span.endMs - stretch.originMs + 1000)] : []),
+    ...(pass === 1 ? ['-f', 'null', '-'] : [...metadata(plan), ...output(run)]),
+  ];
+}

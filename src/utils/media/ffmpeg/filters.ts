@@ -1,11 +1,10 @@
-import type { Workshop } from '../job/workshop';
-import type { Colour, Orientation, Picture } from '../source/facts';
-import { toneMapFilters, toneTable } from './toneMap';
+import type { Colour, Orientation, Picture, Size } from '../source/facts';
+import { toneMapFilters } from './toneMap';
 
-export interface PictureChange {
+export interface PictureChange extends Size {
   from: Picture;
-  width: number;
-  height: number;
+  /** Lanczos unless given. Plain averaging is cheaper, and softer. */
+  scaler?: 'area';
 }
 
 /**
@@ -44,52 +43,62 @@ function turn({ transposed, flipX, flipY }: Orientation): string[] {
 
 export const shrinkFactor = ({ from, width }: PictureChange): number => from.width / width;
 
+/**
+ * Fills the size, unless the picture has changed its shape since the start, as a call does when the
+ * phone is turned. That one is fitted inside, and `pad` adds the bars.
+ */
+function scaleInto(width: number, height: number, shape: number): string {
+  const fitted = (test: string, side: number, other: string) =>
+    `'if(${test},max(2,2*floor(${other}/2)),${side})'`;
+  const w = fitted(
+    `lt(dar,${(shape * 0.97).toFixed(4)})`,
+    width,
+    `${width}*dar/${shape.toFixed(4)}`,
+  );
+  const h = fitted(
+    `gt(dar,${(shape * 1.03).toFixed(4)})`,
+    height,
+    `${height}*${shape.toFixed(4)}/dar`,
+  );
+  return `scale=${w}:${h}`;
+}
+
 /** Scales first, so that all else works on the small picture. */
 export function pictureFilters(
   change: PictureChange,
   pixelFormat: string,
   tablePath: string,
 ): string[] {
-  const { orientation, scan, colour, hdr } = change.from;
-  const [width, height] = orientation.transposed
-    ? [change.height, change.width]
-    : [change.width, change.height];
-  // From half size down, plain averaging is as sharp as bicubic, and cheaper.
-  const method = shrinkFactor(change) >= 2 ? 'area' : 'bicubic';
-  const scale = `scale=${width}:${height}:flags=${method}:out_range=tv`;
+  const { from } = change;
+  const { orientation, scan, colour, hdr } = from;
+  const stored = ({ width, height }: Size) =>
+    orientation.transposed ? { width: height, height: width } : { width, height };
+  const { width, height } = stored(change);
+  const size = scaleInto(width, height, stored(from).width / stored(from).height);
+  const scale = `${size}:flags=${change.scaler ?? 'lanczos'}:out_range=tv`;
+  const pad = `pad=${width}:${height}:-1:-1`;
   const format = `format=${pixelFormat}`;
   const resize = hdr
     ? [
         ...(colour.startsWith('untagged') ? ['setparams=colorspace=bt2020nc'] : []),
-        `${scale}:out_color_matrix=bt2020,format=yuv420p10`,
+        `${scale}:out_color_matrix=bt2020,format=yuv420p10,${pad}`,
         toneMapFilters(hdr, width, height, tablePath),
+        // An HDR picture is cheaper to turn before it gets its format.
+        ...turn(orientation),
+        format,
       ]
-    : [...ASSUMED_TAGS[colour], colour === 'rgb' ? `${scale}:out_color_matrix=bt709` : scale];
+    : [
+        ...ASSUMED_TAGS[colour],
+        colour === 'rgb' ? `${scale}:out_color_matrix=bt709` : scale,
+        format,
+        pad,
+        ...turn(orientation),
+      ];
   return [
     ...DEINTERLACERS[scan],
     ...resize,
-    // The scaler gives an SDR picture its format on the way. An HDR one is cheaper to turn first.
-    ...(hdr ? [...turn(orientation), format] : [format, ...turn(orientation)]),
     'setsar=1',
     // Captions, HDR hints and rotation that ride on the frames.
     'sidedata=mode=delete',
   ];
-}
-
-/** Keeps the file that an HDR picture's filters read at `tablePath` while `work` runs. */
-export async function withToneTable<T>(
-  workshop: Workshop,
-  { hdr }: Picture,
-  tablePath: string,
-  work: () => Promise<T>,
-): Promise<T> {
-  if (!hdr) {
-    return work();
-  }
-  try {
-    await workshop.write(tablePath, toneTable(hdr));
-    return await work();
-  } finally {
-    await workshop.remove(tablePath);
-  }
 }

@@ -35,12 +35,13 @@ const mapCodes = (hdr: Hdr, y: number, cb: number, cr: number) =>
 
 const greyCurve = (hdr: Hdr) => GRID.map(y => LUMA_RANGE * mapCodes(hdr, y, NEUTRAL, NEUTRAL)[0]);
 
-/** The 3D table as a .cube file, whose R, G and B stand for luma, Cb and Cr. */
-export function toneTable(hdr: Hdr): string {
+/** The 3D table as a .cube file, a slice at a time. Its R, G and B stand for luma, Cb and Cr. */
+export function* toneTable(hdr: Hdr): Generator<string> {
   const greys = greyCurve(hdr);
   const cell = (offset: number) => ((NEUTRAL + offset) / CODES).toFixed(4);
-  const lines = [`LUT_3D_SIZE ${TABLE_SIDE}`];
+  yield `LUT_3D_SIZE ${TABLE_SIDE}\n`;
   for (const cr of GRID) {
+    const lines: string[] = [];
     for (const cb of GRID) {
       greys.forEach((grey, i) => {
         const [y, u, v] = mapCodes(hdr, i * GRID_STEP, cb, cr);
@@ -48,8 +49,8 @@ export function toneTable(hdr: Hdr): string {
         lines.push(`${luma} ${cell(u * CHROMA_RANGE)} ${cell(v * CHROMA_RANGE)}`);
       });
     }
+    yield `${lines.join('\n')}\n`;
   }
-  return `${lines.join('\n')}\n`;
 }
 
 /** The grey curve as an expression: straight pieces between the table's own points. */

@@ -1,63 +1,55 @@
-import { fitSize } from '../tools/compress';
-import type { Workshop } from './workshop';
 import { Failure } from '../failure';
-import { ownRotation, pictureFilters, withToneTable } from '../ffmpeg/filters';
-import { inputArguments } from '../ffmpeg/input';
-import type { Picture, SourceMedia } from '../source/facts';
+import { stillArguments } from '../ffmpeg/frames';
+import { pictureOf } from '../plan/planner';
+import { SAME_FRAME_MS } from '../plan/span';
+import { endMs, type Facts } from '../source/facts';
+import { readHead } from './inspect';
 import { supervise } from './supervise';
+import { withToneTable } from './toneTable';
+import type { Workshop } from './workshop';
 
-const POSTER_SHORT_SIDE = 540;
+/** Past a fade from black or a title. */
+const POSTER_AT_MS = 3000;
 
 export interface Still {
   input: string;
-  index: number;
-  picture: Picture;
-  shortSide: number;
+  source: Facts;
   atMs: number;
+  shortSide: number;
+  /** False takes the keyframe before. */
+  exact: boolean;
   path: string;
   signal?: AbortSignal;
 }
 
-/** Writes one frame as a JPEG: upright, and in standard colour. */
-export async function writeFrame(workshop: Workshop, still: Still): Promise<void> {
-  const { picture, path } = still;
-  const tablePath = `${path}.cube`;
-  const change = { from: picture, ...fitSize(picture, still.shortSide) };
-  const filters = [
-    ...pictureFilters(change, 'yuv420p', tablePath),
-    'scale=out_range=pc:out_color_matrix=bt601',
-  ];
-  const command = (url: string) => [
-    ...['-nostdin', '-y', ...ownRotation(picture)],
-    ...(still.atMs > 0 ? ['-ss', String(still.atMs / 1000)] : []),
-    ...inputArguments(url),
-    ...['-map', `0:${still.index}`, '-vf', filters.join(','), '-frames:v', '1'],
-    ...['-abort_on', 'empty_output', '-q:v', '4', '-f', 'mjpeg', `file:${path}`],
-  ];
+/** A moment that stands for the video: a keyframe if one is near, since that is quick to show. */
+export function posterTimeMs({ video }: Facts): number {
+  const wantedMs = video ? Math.min(POSTER_AT_MS, endMs(video) / 2) : 0;
+  return video?.keyframesMs.find(ms => ms >= wantedMs * 0.6 && ms <= wantedMs * 1.4) ?? wantedMs;
+}
+
+/** Writes the frame that is on screen at a time as a JPEG: upright, and in standard colour. */
+export async function writeStill(workshop: Workshop, still: Still): Promise<void> {
+  const { input, source, path, signal } = still;
+  const video = pictureOf(source);
+  const atMs = Math.min(still.atMs + SAME_FRAME_MS, endMs(video) - 1);
+  const frame = { source, video, atMs, path, tablePath: `${path}.cube` };
+  const run = () =>
+    workshop.engine.run(
+      input,
+      url => stillArguments(frame, url, still),
+      () => {},
+    );
   try {
-    const run = () => workshop.engine.run(still.input, command, () => {});
-    const exit = await withToneTable(workshop, picture, tablePath, () =>
-      supervise(workshop, run, { signal: still.signal }),
+    const exit = await withToneTable(workshop, video.picture, frame.tablePath, () =>
+      supervise(workshop, run, { signal }),
     );
     if (exit.code !== 0) {
-      throw new Failure('UNREADABLE', exit.log);
+      const { sizeBytes } = await readHead({ workshop, input, signal });
+      throw new Failure(sizeBytes === null ? 'SOURCE_GONE' : 'UNREADABLE', exit.log);
     }
   } catch (error) {
     await workshop.remove(path);
     throw error;
   }
 }
-
-/** The picked video's first frame, for where the player cannot show it. */
-export const writeStill = (
-  workshop: Workshop,
-  { input, source, path }: { input: string; source: SourceMedia; path: string },
-): Promise<void> =>
-  writeFrame(workshop, {
-    input,
-    path,
-    index: source.video.index,
-    picture: source.video.picture,
-    shortSide: POSTER_SHORT_SIDE,
-    atMs: 0,
-  });

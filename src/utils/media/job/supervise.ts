@@ -1,13 +1,19 @@
 import type { Exit, Session, Workshop } from './workshop';
-import { Failure, saysDiskIsFull } from '../failure';
+import { Failure, writeFault } from '../failure';
 
 /** A hardware encoder that hangs may never notice a cancel. */
 const EXIT_GRACE_SECONDS = 10;
 
+/** Like `Promise.all`, but it rejects only once every session has ended and cleared up. */
+export async function settleAll<T>(work: readonly Promise<T>[]): Promise<T[]> {
+  await Promise.allSettled(work);
+  return Promise.all(work);
+}
+
 export interface Watch {
   signal?: AbortSignal;
   /** Asked once a second. True ends the session. */
-  hasStalled?: () => boolean;
+  shouldStop?: () => boolean;
 }
 
 /**
@@ -17,7 +23,7 @@ export interface Watch {
 export async function supervise(
   workshop: Workshop,
   start: () => Session,
-  { signal, hasStalled }: Watch,
+  { signal, shouldStop }: Watch,
 ): Promise<Exit> {
   if (signal?.aborted) {
     throw new Failure('CANCELLED');
@@ -32,7 +38,7 @@ export async function supervise(
   const abandoned = new Promise<Exit>(resolve => {
     stopTicking = workshop.everySecond(() => {
       if (secondsSinceStop === undefined) {
-        if (hasStalled?.()) {
+        if (shouldStop?.()) {
           stop();
         }
       } else if (++secondsSinceStop >= EXIT_GRACE_SECONDS) {
@@ -46,10 +52,13 @@ export async function supervise(
     if (signal?.aborted) {
       throw new Failure('CANCELLED');
     }
-    if (saysDiskIsFull(exit.log) && exit.code !== 0) {
-      throw new Failure('NO_STORAGE', exit.log);
+    const fault = exit.code === 0 ? undefined : writeFault(`${exit.log} ${exit.signal}`);
+    if (fault) {
+      throw new Failure(fault, exit.log);
     }
-    return secondsSinceStop === undefined ? exit : { code: -1, log: `${exit.log}\nIt stalled.` };
+    return secondsSinceStop === undefined
+      ? exit
+      : { code: -1, log: `${exit.log}\nIt was stopped.` };
   } finally {
     stopTicking();
     signal?.removeEventListener('abort', stop);

@@ -10,8 +10,9 @@ function parse(text = ''): string | null {
   return year > 1970 && year < 9999 ? date.toISOString() : null;
 }
 
-export const captureDate = (format: Fields, video: Fields): string | null =>
-  parse(format['tag:creation_time']) ??
+/** Apple's own key comes first: each export rewrites `creation_time`. */
+export const captureDate = (format: Fields, track: Fields): string | null =>
   parse(format['tag:com.apple.quicktime.creationdate']) ??
-  parse(video['tag:creation_time']) ??
+  parse(format['tag:creation_time']) ??
+  parse(track['tag:creation_time']) ??
   parse(format['tag:date']);

@@ -6,46 +6,57 @@ const SLACK = 0.1;
 /** Where the header only states a duration, writers round it freely. */
 const LOOSE_SLACK = 1;
 const HOLE = 0.5;
+/** An MP4 in fragments announces each one before it is written. A recorder's are no longer than this. */
+const LONGEST_FRAGMENT = 10;
 
-/** A recording that was cut off has no index. The low score marks a file that is no MP4 at all. */
-export const lacksItsIndex = (log: string): boolean =>
-  log.includes('moov atom not found') && !log.includes('low score');
+/** `unfinished`: a recording that stated no length, and stops in the middle of a frame. */
+export type Ending = 'whole' | 'unfinished' | 'cut-short';
 
-/**
- * Whether the file holds less than its header promises. On a report of the ends alone, true means
- * only that a whole read must decide.
- */
-export function isCutShort(report: Report, video: Fields, audio: Fields | undefined): boolean {
-  if (report.isBroadcast) {
-    return false;
-  }
-  const chosen = audio ? [video, audio] : [video];
-  if (chosen.some(stream => report.timeline(stream).endsTorn)) {
-    return true;
-  }
-  // Matroska's reader skips a damaged stretch, which then looks like a pause.
-  if (
-    /EBML number|exceeds containing/.test(report.log) &&
-    report.timeline(video).longestGap > HOLE
-  ) {
-    return true;
-  }
+function packetsEnd(report: Report): number {
+  return Math.max(...report.streams.map(stream => report.timeline(stream).end));
+}
+
+/** Null where the file promises no length. */
+function breaksPromise(report: Report, tracks: Fields[]): boolean | null {
+  const [first = {}] = tracks;
   const lacksFrames = (stream: Fields, statedEnd: number) => {
     const { packets, end } = report.timeline(stream);
     return packets < Number(stream.nb_frames) && statedEnd - end > SLACK;
   };
-  const frames = positive(video.nb_frames);
-  if (frames && report.isMp4) {
-    return chosen.some(s => lacksFrames(s, (finite(s.start_time) ?? 0) + Number(s.duration)));
+  const frames = positive(first.nb_frames);
+  const missing = Number(report.format.duration) - packetsEnd(report);
+  if (report.reader === 'mov') {
+    return frames && frames >= report.timeline(first).packets
+      ? tracks.some(s => lacksFrames(s, (finite(s.start_time) ?? 0) + Number(s.duration)))
+      : missing > LONGEST_FRAGMENT || null;
   }
-  if (frames && report.format.format_name === 'avi') {
+  if (frames && report.reader === 'avi') {
     // FFmpeg shortens a cut AVI's duration to fit the file, but leaves its frame count.
-    return lacksFrames(video, frames * (positive(video.time_base) ?? 0));
+    // A whole one keeps it, also when it ends in empty frames that repeat the last.
+    const stated = frames * (positive(first.time_base) ?? 0);
+    return lacksFrames(first, stated) && stated - Number(first.duration) > SLACK;
   }
-  if (report.log.includes('Estimating duration from bitrate')) {
-    return false;
+  const guessed = report.isBroadcast || report.log.includes('Estimating duration from bitrate');
+  if (guessed || !positive(report.format.duration)) {
+    return null;
   }
-  const end = Math.max(...report.streams.map(stream => report.timeline(stream).end));
-  const slack = report.log.includes('File ended prematurely') ? SLACK : LOOSE_SLACK;
-  return Number(report.format.duration) - end > slack;
+  return missing > (report.log.includes('File ended prematurely') ? SLACK : LOOSE_SLACK);
+}
+
+/**
+ * Whether the file holds all that its header promises. On a report of the ends alone, anything but
+ * `whole` means only that a whole read must decide. The picture, if any, is the first of `tracks`.
+ */
+export function readEnding(report: Report, tracks: Fields[]): Ending {
+  const torn = tracks.some(stream => report.timeline(stream).endsTorn);
+  // Matroska's reader skips a damaged stretch, which then looks like a pause.
+  const holed =
+    /EBML number|exceeds containing/.test(report.log) &&
+    tracks.some(stream => report.timeline(stream).longestGap > HOLE);
+  const broken = breaksPromise(report, tracks);
+  if (holed || broken || (torn && broken === false)) {
+    return 'cut-short';
+  }
+  const stops = torn || /partial file|File ended prematurely/.test(report.log);
+  return broken === null && stops ? 'unfinished' : 'whole';
 }

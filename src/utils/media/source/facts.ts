@@ -99,6 +99,8 @@ export const file = {
     originMs: between(-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
     /** `index` finds the keyframe before a time, `clock` only some packet near it. */
     seeking: v.picklist(['index', 'clock', 'none']),
+    /** MPEG-TS or MPEG-PS, whose clock FFmpeg mends as it reads. */
+    broadcast: v.boolean(),
     /** In a broadcast file, the longest gap in one track while another went on. */
     longestPauseMs: Ms,
   }),
@@ -111,6 +113,8 @@ export const FactsSchema = v.strictObject({
   sounds: v.array(AudioTrackSchema),
   /** There is sound, but no track of it can be decoded. */
   soundUnreadable: v.boolean(),
+  /** Tracks of every kind, subtitles and data too. */
+  streams: Amount,
 });
 
 export type Facts = v.InferOutput<typeof FactsSchema>;

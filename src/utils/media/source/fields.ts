@@ -30,3 +30,9 @@ export function positive(text: string | undefined): number | undefined {
   const value = Number(top) / Number(bottom);
   return Number.isFinite(value) && value > 0 ? value : undefined;
 }
+
+/** A name such as a codec's, cut down to what cannot be syntax. */
+export const word = (text = ''): string => text.replace(/\W/g, '').slice(0, 40);
+
+export const flagged = (stream: Fields, flag: string): boolean =>
+  stream[`disposition:${flag}`] === '1';

@@ -1,6 +1,6 @@
 const USUAL_RATES = [24000 / 1001, 24, 25, 30000 / 1001, 30, 48, 50, 60000 / 1001, 60, 120, 240];
 
-/** A slower grid would move the frames of an uneven slide show by a time that shows. */
+/** AVI's grid is this rate. A slower one would move an uneven slide show's frames by a time that shows. */
 const SLOWEST_MEASURED = 10;
 
 const near = (a: number, b: number) => Math.abs(a / b - 1) < 0.02;
@@ -22,10 +22,10 @@ function busyRate(times: readonly number[]): number {
 }
 
 /**
- * One steady rate that keeps the motion. `stated` is the header's, and may be a clock rate such as
+ * The rate of the stretches that move. `stated` is the header's, and may be a clock rate such as
  * 1000, so it counts only where the packets agree.
  */
-export function steadyRate(facts: {
+export function movingRate(facts: {
   times: readonly number[];
   mean: number;
   stated: number | undefined;

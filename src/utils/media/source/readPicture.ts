@@ -1,4 +1,4 @@
-import { positive, type Fields } from './fields';
+import { positive, word, type Fields } from './fields';
 import type { Colour, Hdr, Orientation, Picture } from './facts';
 
 const CURVES: Partial<Record<string, Hdr['curve']>> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
@@ -62,8 +62,10 @@ export function readPicture(stream: Fields): Picture {
   return {
     width: orientation.transposed ? height : width,
     height: orientation.transposed ? width : height,
+    squarePixels: width === cropped('width', 'left', 'right'),
     orientation,
     scan: readScan(stream),
+    pixelFormat: word(stream.pix_fmt),
     colour: readColour(stream, width, height),
     hdr: readHdr(stream),
   };

@@ -1,61 +1,150 @@
 import { finite, positive, type Fields } from './fields';
 
 const KEPT_TIMES = 2000;
+const KEPT_KEYFRAMES = 400;
+/** FFmpeg's own thresholds for a clock that has jumped, in seconds. */
+const JUMP = { back: -0.1, forward: 10 };
 
-/** What one stream's packets add up to, in constant memory. Times are in seconds. */
+/** A frame that is shown. Its time is in seconds. */
+export interface Packet {
+  time: number;
+  size: number;
+  key: boolean;
+}
+
+/** Keeps an even spread of a long list of times, with its first and its last. */
+export class Spread {
+  private kept: number[] = [];
+  private last: number | undefined;
+  private stride = 1;
+  private seen = 0;
+
+  add(time: number): void {
+    this.last = time;
+    if (this.seen++ % this.stride === 0 && this.kept.push(time) > KEPT_KEYFRAMES) {
+      this.kept = this.kept.filter((_, i) => i % 2 === 0);
+      this.stride *= 2;
+    }
+  }
+
+  get times(): number[] {
+    const all = this.last === undefined ? [] : [...this.kept, this.last];
+    return [...new Set(all)].sort((a, b) => a - b);
+  }
+}
+
+/** What one stream's packets add up to, without keeping them. Times are in seconds. */
 export class Timeline {
   packets = 0;
-  /** The packets that an edit list hides. */
+  /** The packets that an edit list hides, and those that are shown. */
   hidden = 0;
+  shown = 0;
   bytes = 0;
   start = Infinity;
   end = -Infinity;
+  /** When the last frame begins. */
+  last = -Infinity;
   firstKeyframe: number | undefined;
+  readonly keyframes = new Spread();
+  keyframeCount = 0;
+  keyframeBytes = 0;
+  /** The bytes between keyframes, for each second that was read. */
+  readonly changeBySecond = new Map<number, number>();
+  /** The time that the packets cover, without what a seek passed over. */
+  covered = 0;
   longestGap = 0;
   /** The last packet read is only partly in the file. */
   endsTorn = false;
+  /** Some packet does not say when it is shown. */
+  untimed = false;
+  /** The clock jumped, as where two broadcast files were joined. */
+  jumps = false;
   /** The first packets' times, in decoding order. */
   readonly times: number[] = [];
 
   private clock: number | undefined;
   private step = 0;
-  /** The sum of the clock's jumps, as where two broadcast files were joined. */
   private jumped = 0;
+  private sought = false;
 
   /** `mayJump`: the container's clock may restart, and FFmpeg will join the pieces. */
   constructor(private readonly mayJump: boolean) {}
 
-  add(packet: Fields): void {
+  /** The reader went to the last keyframe, which may lie before or after what it had read. */
+  seek(): void {
+    this.sought = true;
+  }
+
+  /** The latest packet's place on the joined clock. */
+  get now(): number {
+    return (this.clock ?? -Infinity) + this.jumped;
+  }
+
+  /** Whether this packet's clock is not past the last one's. */
+  repeats(packet: Fields): boolean {
+    return (finite(packet.dts_time) ?? Infinity) <= (this.clock ?? -Infinity);
+  }
+
+  /** `othersNow` is how far the other streams have come. Returns the frame, if it is shown. */
+  add(packet: Fields, othersNow: () => number): Packet | null {
     const flags = packet.flags ?? '';
+    const pts = finite(packet.pts_time);
     this.packets += 1;
     this.endsTorn = flags.includes('C');
-
-    const expected = (this.clock ?? 0) + this.step;
-    const pts = finite(packet.pts_time);
-    const clock = finite(packet.dts_time) ?? pts ?? expected;
-    const interval = this.clock === undefined ? 0 : clock - this.clock;
-    // The thresholds are FFmpeg's own.
-    if (this.mayJump && (interval < -0.1 || interval > 10)) {
-      this.jumped += expected - clock;
-    } else if (interval > 0) {
-      this.step = interval;
-      this.longestGap = Math.max(this.longestGap, interval);
-    }
-    this.clock = clock;
-
+    this.untimed ||= pts === undefined;
+    const clock = this.advance(finite(packet.dts_time) ?? pts, othersNow);
     const time = (pts ?? clock) + this.jumped;
-    if (flags.includes('K')) {
+    const key = flags.includes('K');
+    if (key) {
       this.firstKeyframe ??= time;
     }
     if (flags.includes('D')) {
       this.hidden += 1;
-      return;
+      return null;
     }
-    this.bytes += positive(packet.size) ?? 0;
+    if (this.endsTorn) {
+      return null;
+    }
+    const frame = { time, key, size: positive(packet.size) ?? 0 };
+    this.count(frame, positive(packet.duration_time) ?? this.step);
+    return frame;
+  }
+
+  private advance(stated: number | undefined, othersNow: () => number): number {
+    const expected = (this.clock ?? 0) + this.step;
+    const clock = stated ?? expected;
+    const interval = this.clock === undefined || this.sought ? 0 : clock - this.clock;
+    // A gap through which another track ran on is a pause, and no jump.
+    const leaps = interval > JUMP.forward && clock + this.jumped - othersNow() > JUMP.forward;
+    if (this.mayJump && (interval < JUMP.back || leaps)) {
+      this.jumped += expected - clock;
+      this.jumps = true;
+    } else if (interval > 0) {
+      this.step = interval;
+      this.covered += interval;
+      this.longestGap = Math.max(this.longestGap, interval);
+    }
+    this.sought = false;
+    this.clock = clock;
+    return clock;
+  }
+
+  private count({ time, size, key }: Packet, duration: number): void {
+    this.shown += 1;
+    this.bytes += size;
     this.start = Math.min(this.start, time);
-    this.end = Math.max(this.end, time + (positive(packet.duration_time) ?? this.step));
+    this.last = Math.max(this.last, time);
+    this.end = Math.max(this.end, time + duration);
     if (this.times.length < KEPT_TIMES) {
       this.times.push(time);
+    }
+    if (key) {
+      this.keyframes.add(time);
+      this.keyframeCount += 1;
+      this.keyframeBytes += size;
+    } else {
+      const second = Math.floor(time - this.start);
+      this.changeBySecond.set(second, (this.changeBySecond.get(second) ?? 0) + size);
     }
   }
 }

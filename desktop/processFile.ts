@@ -1,0 +1,103 @@
+import { randomBytes } from 'node:crypto';
+import { access, constants, lstat, stat } from 'node:fs/promises';
+import { basename, dirname, join, resolve } from 'node:path';
+import { readKeyframes } from '../src/utils/media/job/cut';
+import { inspect } from '../src/utils/media/job/inspect';
+import { prepareJob } from '../src/utils/media/job/prepare';
+import { produce } from '../src/utils/media/job/produce';
+import type { Made, Progress } from '../src/utils/media/job/task';
+import type { Workshop } from '../src/utils/media/job/workshop';
+import type { Plan } from '../src/utils/media/plan/plan';
+import { keyframeAt } from '../src/utils/media/plan/span';
+import { withKeyframes, type Facts } from '../src/utils/media/source/facts';
+import type { Tool, ToolRequest } from '../src/utils/media/tools/catalogue';
+import { freeBytes, moveWithoutOverwriting } from './disk';
+import type { Options } from './options';
+import { tetherScratch } from './tether';
+
+export interface Listener {
+  onPlan(tool: Tool, source: Facts, plan: Plan): void;
+  onProgress(progress: Progress): void;
+}
+
+export interface Result {
+  output: string;
+  tool: Tool;
+  plan: Plan;
+  made: Made;
+}
+
+const alreadyExists = (path: string) => new Error(`${path} already exists, and is left as it is.`);
+
+async function checkPaths(input: string, out: string | undefined, folder: string): Promise<void> {
+  // FFmpeg would wait for ever on a pipe.
+  if (!(await stat(input).catch(() => null))?.isFile()) {
+    throw new Error(`Can't read this video. There is no file at ${input}`);
+  }
+  if (out !== undefined && (await lstat(resolve(out)).catch(() => null))) {
+    throw alreadyExists(out);
+  }
+  await access(`${folder}/`, constants.W_OK).catch(() => {
+    throw new Error(`Can't write to the folder ${folder}`);
+  });
+}
+
+/** A trim is copied only if the facts know of a keyframe at its start. */
+async function knowingItsStart(
+  workshop: Workshop,
+  input: string,
+  source: Facts,
+  request: ToolRequest,
+  signal: AbortSignal,
+) {
+  const nearMs = request.tool === 'trim' ? request.settings.span.startMs : null;
+  if (nearMs === null || !source.video || keyframeAt(source.video, nearMs) !== undefined) {
+    return source;
+  }
+  return withKeyframes(
+    source,
+    await readKeyframes(workshop, { input, source, nearMs, withinMs: 0, signal }),
+  );
+}
+
+export async function processFile(
+  workshop: Workshop,
+  input: string,
+  { requestFor, out, outDir }: Options,
+  { listener, signal }: { listener: Listener; signal: AbortSignal },
+): Promise<Result> {
+  const folder = out === undefined ? resolve(outDir ?? '') : dirname(resolve(out));
+  await checkPaths(input, out, folder);
+  const facts = await inspect(workshop, input, signal);
+  const request = requestFor(facts);
+  const source = await knowingItsStart(workshop, input, facts, request, signal);
+  const taken: string[] = [];
+  const job = {
+    source,
+    request,
+    freeBytes: await freeBytes(folder),
+    sourceName: basename(input),
+    at: new Date(),
+    taken,
+  };
+  const { plan } = prepareJob(job);
+  listener.onPlan(request.tool, source, plan);
+
+  let output = '';
+  // Another command may take a name at any moment, so only the move itself can tell.
+  async function place(path: string): Promise<void> {
+    output = resolve(out ?? join(folder, prepareJob(job).outputName));
+    await moveWithoutOverwriting(path, output).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EEXIST' || out !== undefined) {
+        throw error.code === 'EEXIST' ? alreadyExists(output) : error;
+      }
+      taken.push(basename(output));
+      return place(path);
+    });
+  }
+
+  const scratchStem = join(folder, `.video-compressor-${randomBytes(6).toString('hex')}`);
+  const task = { input, plan, scratchStem, signal, place, onProgress: listener.onProgress };
+  const made = await produce(workshop, task).finally(tetherScratch(scratchStem));
+  return { output, tool: request.tool, plan, made };
+}

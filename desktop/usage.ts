@@ -1,0 +1,27 @@
+import { VIDEO_CONTAINERS } from '../src/utils/media/formats';
+import { DEFAULT_MP3_KBPS, MP3_BITRATES_KBPS } from '../src/utils/media/tools/audio';
+import { FIXED_PRESETS, MAX_QUALITY_PCT, MIN_QUALITY_PCT } from '../src/utils/media/tools/compress';
+
+export const USAGE = `Usage:
+  video-compressor                    serve the app to a browser on this computer
+  video-compressor compress INPUT     make a smaller MP4
+  video-compressor convert INPUT --to ${VIDEO_CONTAINERS.join('|')}
+  video-compressor mp3 INPUT          extract the sound
+  video-compressor trim INPUT --start TIME --end TIME
+
+For compress:
+  --preset ${FIXED_PRESETS.join('|')}  balanced unless given
+  --under SIZE                fit under a size, such as 20MB
+  --short-side N              Custom: the short side in pixels, never enlarged
+  --quality PCT               Custom: ${MIN_QUALITY_PCT} to ${MAX_QUALITY_PCT}
+For mp3:
+  --bitrate ${MP3_BITRATES_KBPS.join('|')}       in kbps, ${DEFAULT_MP3_KBPS} unless given
+For several tools:
+  --start TIME, --end TIME    compress, mp3, trim: a part, such as 75 or 1:15.5
+  --to FORMAT                 convert, trim: trim keeps the source's unless given
+  --mute                      compress, convert: leave the sound out
+For all:
+  --track N                   the sound track to take, from 1
+  --out FILE                  a new file; unless given, a dated name in this folder
+  --out-dir FOLDER            where dated names go; with it, INPUT may be several files
+  --json                      print each result as one line of JSON`;

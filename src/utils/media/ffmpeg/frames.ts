@@ -1,0 +1,79 @@
+/** Commands that take single frames: as a JPEG for the screens, or as a few numbers for the judge. */
+import { fitSize } from '../plan/bits';
+import type { FileFacts, VideoTrack } from '../source/facts';
+import { ownRotation, pictureFilters } from './filters';
+import { readingArguments, seekFor } from './input';
+
+export const GLIMPSE_SIDE = 32;
+/** A glimpse is text, since that is all that every platform can read back. Each level is a character. */
+export const GLIMPSE_LEVELS = { first: 32, step: 255 / 94 };
+/** Tone-mapping does not commute with averaging, so it is done before the picture is tiny. */
+const GLIMPSE_VIA_SIDE = 144;
+
+export interface FrameAt {
+  source: FileFacts;
+  video: VideoTrack;
+  atMs: number;
+  path: string;
+  tablePath: string;
+}
+
+function frameArguments(frame: FrameAt, url: string, filters: string[], count: number): string[] {
+  const { source, video, atMs } = frame;
+  const seekMs = atMs > video.startMs + 5 ? seekFor(source, video, atMs) : 0;
+  return [
+    ...['-nostdin', '-y', ...ownRotation(video.picture)],
+    ...readingArguments({ source, tracks: [video], seekMs, originMs: atMs }, url),
+    ...['-map', `0:${video.index}`, '-vf', filters.join(','), '-frames:v', String(count)],
+    ...['-fps_mode', 'passthrough', '-abort_on', 'empty_output'],
+  ];
+}
+
+/** Gives the frame that is on screen at time zero, and then at each step. Past the end, the last one. */
+const onScreen = (stepMs: number) => [
+  'tpad=stop=-1:stop_mode=clone',
+  `fps=${(1000 / stepMs).toFixed(3)}:start_time=0:round=up`,
+];
+
+const shrunk = ({ video: { picture }, tablePath }: FrameAt, side: number, scaler?: 'area') =>
+  pictureFilters({ from: picture, ...fitSize(picture, side), scaler }, 'yuv420p', tablePath);
+
+export function stillArguments(
+  frame: FrameAt,
+  url: string,
+  wish: { shortSide: number; exact: boolean },
+): string[] {
+  // With no seeking, the first frame that is read would be the first of the video.
+  const exact = wish.exact || frame.source.clock.seeking === 'none';
+  const filters = [
+    ...(exact ? onScreen(100) : []),
+    ...shrunk(frame, wish.shortSide),
+    'scale=out_range=pc:out_color_matrix=bt601',
+  ];
+  return [
+    ...(exact ? [] : ['-threads', '1']),
+    ...frameArguments(frame, url, filters, 1),
+    ...['-q:v', '3', '-f', 'mjpeg', `file:${frame.path}`],
+  ];
+}
+
+/** Writes `count` frames, `stepMs` apart, each as three planes of 32 × 32 characters. */
+export function glimpseArguments(
+  frame: FrameAt,
+  url: string,
+  run: { count: number; stepMs: number },
+): string[] {
+  const level = `${GLIMPSE_LEVELS.first}.5+val/${GLIMPSE_LEVELS.step.toFixed(4)}`;
+  const filters = [
+    ...onScreen(run.stepMs),
+    ...shrunk(frame, GLIMPSE_VIA_SIDE, 'area'),
+    `scale=${GLIMPSE_SIDE}:${GLIMPSE_SIDE}:flags=area,format=yuv444p`,
+    `lutyuv=y=${level}:u=${level}:v=${level}`,
+  ];
+  return [
+    ...frameArguments(frame, url, filters, run.count),
+    '-f',
+    'rawvideo',
+    `file:${frame.path}`,
+  ];
+}

@@ -1,0 +1,104 @@
+import { seekFor } from '../ffmpeg/input';
+import { packetsProbe } from '../ffmpeg/probes';
+import { Cutter, type Cut } from '../plan/cut';
+import type { Plan } from '../plan/plan';
+import type { Span } from '../plan/span';
+import type { Facts, FileFacts } from '../source/facts';
+import { inMs } from '../source/readTrack';
+import { Report } from '../source/report';
+import type { Packet } from '../source/timeline';
+import { probe, type Reader } from './inspect';
+import type { Workshop } from './workshop';
+
+const KEYFRAMES_WITHIN_MS = 5000;
+/** Frames are stored up to this far out of order, and so is sound beside them. */
+const MARGIN_MS = 500;
+
+type Listener = (streamIndex: number, ms: number, frame: Packet) => void;
+
+async function readPackets(
+  reader: Reader,
+  source: FileFacts,
+  seekMs: number,
+  toMs: number,
+  onFrame: Listener,
+) {
+  const { originMs, broadcast } = source.clock;
+  const report = new Report('whole', broadcast, (index, frame) =>
+    onFrame(index, inMs(frame.time - originMs / 1000), frame),
+  );
+  await probe(
+    reader,
+    url => packetsProbe(url, source, seekMs, toMs),
+    line => report.addLine(line),
+  );
+}
+
+/** The times of the keyframes near `nearMs`. Only that part of the file is read. */
+export async function readKeyframes(
+  workshop: Workshop,
+  ask: { input: string; source: Facts; nearMs: number; withinMs?: number; signal?: AbortSignal },
+): Promise<number[]> {
+  const { source, nearMs, withinMs = KEYFRAMES_WITHIN_MS } = ask;
+  const found: number[] = [];
+  // Where there is no seeking, no cut is copied.
+  if (source.video && source.clock.seeking !== 'none') {
+    const seekMs = seekFor(source, source.video, nearMs - withinMs);
+    await readPackets(
+      { workshop, ...ask },
+      source,
+      seekMs,
+      nearMs + withinMs + MARGIN_MS,
+      (index, ms, frame) => {
+        if (index === source.video?.index && frame.key) {
+          found.push(ms);
+        }
+      },
+    );
+  }
+  return found;
+}
+
+/** What a job needs to know of its span. */
+export interface Survey {
+  seekMs: number;
+  /** Null for sound alone. */
+  cut: Cut | null;
+  /** By when each of the sound's tracks has begun: a span may start in a gap. */
+  soundByMs: number;
+}
+
+/** Reads the span's packets, and no others. */
+export async function surveySpan(reader: Reader, plan: Plan, span: Span): Promise<Survey> {
+  const { source } = plan;
+  const video = plan.video?.from ?? null;
+
+  async function from(seekMs: number): Promise<Survey> {
+    const cutter = video && new Cutter(video, span);
+    const soundsAt = new Map<number, number>();
+    await readPackets(reader, source, seekMs, span.endMs + MARGIN_MS, (index, ms, frame) => {
+      if (index === video?.index) {
+        cutter?.add(ms, frame);
+      } else if (ms >= span.startMs && !soundsAt.has(index)) {
+        soundsAt.set(index, ms);
+      }
+    });
+    const starts = plan.audio?.from.map(({ index }) => soundsAt.get(index) ?? span.endMs) ?? [];
+    return { seekMs, cut: cutter && cutter.finish(), soundByMs: Math.max(span.startMs, ...starts) };
+  }
+
+  const seekMs = seekFor(source, video, span.startMs - MARGIN_MS);
+  const near = await from(seekMs);
+  // A seek can land late, as in a file whose index is wrong.
+  const survey = near.cut?.keyframeMs === null && seekMs > 0 ? await from(0) : near;
+  const keyMs = survey.cut?.keyframeMs ?? null;
+  if (!video || keyMs === null) {
+    return survey;
+  }
+  // Just past the keyframe, so that rounding cannot lead to the one before.
+  return {
+    ...survey,
+    seekMs:
+      keyMs > video.startMs ? seekFor(source, { ...video, keyframesMs: [keyMs] }, keyMs + 0.5) : 0,
+  };
+}

@@ -1,0 +1,117 @@
+import { glimpseArguments, type FrameAt } from '../ffmpeg/frames';
+import { FORMATS } from '../formats';
+import type { Stretch } from '../plan/cut';
+import { dropsFrames, type Plan, type VideoPlan } from '../plan/plan';
+import { SAME_FRAME_MS } from '../plan/span';
+import type { Facts } from '../source/facts';
+import type { Reader } from './inspect';
+import { readGlimpses, type Glimpse } from './likeness';
+import { settleAll, supervise } from './supervise';
+
+/** A file that cannot be sought in is decoded from its start, so only this much of it is looked at. */
+const UNSOUGHT_MS = 10_000;
+
+/** The first frame, and later ones on the source's keyframes where it has some: those are quick to decode. */
+export function momentsOf(
+  plan: Plan,
+  stretch: Stretch,
+  keyframesMs: readonly number[],
+  count: 2 | 3,
+): number[] {
+  const fromMs = Math.max(stretch.originMs, stretch.firstMs);
+  const reach = plan.source.clock.seeking === 'none' ? UNSOUGHT_MS : Infinity;
+  const lengthMs = Math.min(stretch.lastMs - fromMs, reach);
+  const keys = keyframesMs.filter(
+    ms => ms > fromMs + Math.min(500, lengthMs / 4) && ms < fromMs + lengthMs,
+  );
+  const last = keys.at(-1) ?? fromMs + lengthMs * 0.9;
+  const halfMs = (fromMs + last) / 2;
+  const [middle = halfMs] = keys
+    .slice(0, -1)
+    .sort((a, b) => Math.abs(a - halfMs) - Math.abs(b - halfMs));
+  // With one keyframe early in the video, its end would go unseen.
+  const later = last < fromMs + lengthMs / 2 ? [last, fromMs + lengthMs * 0.9] : [middle, last];
+  return [fromMs, ...(lengthMs > 0 ? later.slice(3 - count) : [])];
+}
+
+async function glimpse(
+  reader: Reader,
+  frame: FrameAt,
+  count: number,
+  stepMs: number,
+): Promise<Glimpse[]> {
+  const { workshop, input, signal } = reader;
+  const run = () =>
+    workshop.engine.run(
+      input,
+      url => glimpseArguments(frame, url, { count, stepMs }),
+      () => {},
+    );
+  try {
+    const { code } = await supervise(workshop, run, { signal });
+    return code === 0 ? readGlimpses(await workshop.read(frame.path)) : [];
+  } finally {
+    await workshop.remove(frame.path);
+  }
+}
+
+export interface Looking {
+  plan: Plan;
+  video: VideoPlan;
+  stretch: Stretch;
+  momentsMs: readonly number[];
+  scratchStem: string;
+  tablePath: string;
+}
+
+/** How far a frame may move when it is put on another grid of times. */
+function slackMs({ plan, video }: Looking): number {
+  const regridded = dropsFrames(video) || FORMATS[plan.container].steadyRate || !video.from.timed;
+  return regridded ? 1000 / video.to.frameRate : 0;
+}
+
+/** For each moment, the source's frames that the output may show. None where it does not decode. */
+export function glimpseSource(reader: Reader, looking: Looking): Promise<Glimpse[][]> {
+  const { plan, video, momentsMs, scratchStem, tablePath } = looking;
+  const stepMs = Math.max(4, 1000 / video.from.frameRate / 2);
+  const count = 1 + Math.ceil((2.5 * slackMs(looking)) / stepMs);
+  return settleAll(
+    momentsMs.map((ms, i) => {
+      const path = `${scratchStem}-source-${i}.txt`;
+      const frame = {
+        source: plan.source,
+        video: video.from,
+        atMs: ms + SAME_FRAME_MS,
+        path,
+        tablePath,
+      };
+      return glimpse(reader, frame, count, stepMs);
+    }),
+  );
+}
+
+export async function glimpseOutput(
+  reader: Reader,
+  looking: Looking,
+  output: Facts,
+): Promise<(Glimpse | undefined)[]> {
+  const { stretch, momentsMs, scratchStem, tablePath } = looking;
+  const { video } = output;
+  if (!video) {
+    return [];
+  }
+  // A muxer moves all tracks on by the sound's delay, where it cannot state a negative time.
+  const firstMs = looking.video.mayCopy ? stretch.firstMs - stretch.originMs : 0;
+  const shiftMs = video.startMs - firstMs - stretch.originMs + slackMs(looking) + SAME_FRAME_MS;
+  const frames = momentsMs.map((ms, i) => {
+    const frame = {
+      source: output,
+      video,
+      atMs: ms + shiftMs,
+      path: `${scratchStem}-output-${i}.txt`,
+      tablePath,
+    };
+    return glimpse(reader, frame, 1, 100);
+  });
+  return (await settleAll(frames)).map(([first]) => first);
+}

@@ -1,0 +1,30 @@
+import { makePlan } from '../plan/planner';
+import { MIN_SPAN_MS } from '../plan/span';
+import type { Facts } from '../source/facts';
+import { produce, type Delivery } from './produce';
+import type { Workshop } from './workshop';
+
+export const PREVIEW_MS = 30_000;
+
+const PICTURE = { shortSide: 480, maxFrameRate: 30, bitrateBps: 2_000_000, copy: false };
+
+export interface Preview extends Pick<Delivery, 'input' | 'scratchStem' | 'signal' | 'place'> {
+  source: Facts;
+  startMs: number;
+}
+
+/** Makes a small MP4 that any player can play. Of sound alone, it has only that. */
+export async function writePreview(workshop: Workshop, preview: Preview): Promise<void> {
+  const { source } = preview;
+  const startMs = Math.max(0, Math.min(preview.startMs, source.durationMs - MIN_SPAN_MS));
+  const endMs = Math.min(source.durationMs, startMs + PREVIEW_MS);
+  const plan = makePlan(source, {
+    container: 'mp4',
+    span: startMs > 0 || endMs < source.durationMs ? { startMs, endMs } : null,
+    picture: source.video && PICTURE,
+    sound: source.soundUnreadable
+      ? null
+      : { track: null, rate: { maxBps: 128_000 }, copyUpToBps: -1 },
+  });
+  await produce(workshop, { ...preview, plan, onProgress() {} });
+}

@@ -1,0 +1,142 @@
+import { Failure } from '../failure';
+import { copyRoutes, routesFor, type Route } from '../ffmpeg/routes';
+import { aimLarger, aimLower, type Shot } from '../plan/aim';
+import type { Plan } from '../plan/plan';
+import { copiesFaithfully } from '../plan/planner';
+import type { Facts } from '../source/facts';
+import { isSendable } from '../tools/compress';
+import { estimatedBytes } from '../plan/estimate';
+import type { Survey } from './cut';
+import { checkSurroundings, explain } from './explain';
+import type { Reader } from './inspect';
+import { layOut } from './layout';
+import type { Task } from './task';
+import { tryRun, type Outcome } from './trial';
+
+/** A file that passed the judge, whatever its size. */
+export interface Candidate {
+  path: string;
+  facts: Facts;
+  copied: boolean;
+}
+
+/** The one loop: it tries routes, best first, until one's output passes the judge. */
+export class Search {
+  /** Every output that was begun. The caller removes them. */
+  readonly paths: string[] = [];
+  private readonly outcomes: Outcome[] = [];
+  private smallest: Candidate | null = null;
+
+  constructor(
+    private readonly reader: Reader,
+    private readonly task: Task,
+    private readonly survey: Survey | null,
+    private readonly tablePath: string,
+  ) {}
+
+  async find(): Promise<Candidate> {
+    const { plan } = this.task;
+    const { encoders, failedRoutes } = this.reader.workshop;
+    const failed: Route[] = [];
+    const overshot = new Set<Route['encoder']>();
+    for (const route of routesFor(plan, encoders)) {
+      if ((route.name && failedRoutes.has(route.name)) || overshot.has(route.encoder)) {
+        continue;
+      }
+      const found = await this.follow(route);
+      if (found) {
+        // Only now is it sure that those routes were at fault, and not the source.
+        failed.forEach(({ name }) => name && failedRoutes.add(name));
+        return found;
+      }
+      if (this.outcomes.at(-1)?.verdict !== 'too-big') {
+        failed.push(route);
+      } else if (route.encoder) {
+        overshot.add(route.encoder);
+      }
+    }
+    return this.lastResort();
+  }
+
+  /** Tries one route, and aims it again for as long as only the size is wrong. */
+  private async follow(route: Route): Promise<Candidate | null> {
+    const shots: Shot[] = [];
+    let plan: Plan | null = this.task.plan;
+    while (plan) {
+      const { verdict, sizeBytes, candidate } = await this.attempt(plan, route, shots.length > 0);
+      if (verdict === 'good') {
+        const larger = route.encoder && shots.length === 0 && aimLarger({ plan, sizeBytes });
+        const second = larger ? await this.attempt(larger, route, true) : null;
+        return second?.verdict === 'good' ? second.candidate : candidate;
+      }
+      // Software writes every frame that it can decode.
+      if (verdict === 'short' && (route.encoder ? !route.encoder.hardware : !plan.video)) {
+        throw new Failure('INCOMPLETE', this.outcomes.at(-1)?.log);
+      }
+      shots.push({ plan, sizeBytes });
+      plan = verdict === 'too-big' && route.encoder ? aimLower(shots) : null;
+    }
+    return null;
+  }
+
+  /** A preset is no hard limit: take the smallest good output, or the source's own picture if that is smaller. */
+  private async lastResort(): Promise<Candidate> {
+    const { plan } = this.task;
+    const { video, source } = plan;
+    if (!this.smallest || !video) {
+      throw explain(this.outcomes);
+    }
+    const meantSmaller = !plan.span && !video.mayCopy && estimatedBytes(plan) <= source.sizeBytes;
+    const stands =
+      video.to.codec === 'h264' && isSendable(video.from) && copiesFaithfully(video.from, plan);
+    const [copying] = copyRoutes(plan);
+    const worthless = this.smallest.facts.sizeBytes >= source.sizeBytes;
+    return (
+      (copying && meantSmaller && stands && worthless && (await this.follow(copying))) ||
+      this.smallest
+    );
+  }
+
+  private async attempt(plan: Plan, route: Route, missed: boolean) {
+    const { reader, paths, tablePath } = this;
+    const { scratchStem, onProgress } = this.task;
+    const layout = layOut(plan, route, this.survey);
+    if (!layout) {
+      return { verdict: 'failed', sizeBytes: 0, candidate: null } as const;
+    }
+    const outputPath = `${scratchStem}-${paths.length}.${plan.container}`;
+    const attempt = paths.push(outputPath);
+    const onFraction = (fraction: number) => onProgress({ fraction, attempt });
+    const run = {
+      ...layout,
+      plan,
+      route,
+      missed,
+      pass: null,
+      outputPath,
+      tablePath,
+      statisticsPath: scratchStem,
+    };
+    onFraction(0);
+    const outcome = await tryRun(reader, run, { scratchStem, onFraction });
+    this.outcomes.push(outcome);
+
+    const { verdict, facts, sizeBytes } = outcome;
+    const candidate = facts
+      ? { path: outputPath, facts, copied: !!plan.video && !route.encoder }
+      : null;
+    if (verdict !== 'good') {
+      const better =
+        plan.limitBytes === null &&
+        candidate &&
+        sizeBytes < (this.smallest?.facts.sizeBytes ?? Infinity);
+      const spare = better ? this.smallest?.path : outputPath;
+      this.smallest = better ? candidate : this.smallest;
+      await (spare && reader.workshop.remove(spare));
+    }
+    if (verdict !== 'good' && verdict !== 'too-big') {
+      await checkSurroundings(reader, plan, scratchStem);
+    }
+    return { verdict, sizeBytes, candidate };
+  }
+}

@@ -1,0 +1,79 @@
+import { Failure } from '../failure';
+import { CONTAINERS, FORMATS } from '../formats';
+import { captureDate } from './captureDate';
+import { readEnding } from './cutShort';
+import { endMs, MAX_DURATION_MS, type Facts } from './facts';
+import { positive, type Fields } from './fields';
+import { readSound } from './readSound';
+import { inMs, originOf, statesItsFacts } from './readTrack';
+import { readVideo } from './readVideo';
+import { refuseByHeader } from './refusals';
+import type { Report } from './report';
+import { chooseStreams, type Streams } from './streams';
+
+const tracksOf = ({ video, sounds }: Streams) => (video ? [video, ...sounds] : sounds);
+
+function readContainer({ reader, format, isWebm }: Report): Facts['container'] {
+  if (reader === 'mov') {
+    // The oldest QuickTime files have no brand.
+    return (format['tag:major_brand'] ?? 'qt').startsWith('qt') ? 'mov' : 'mp4';
+  }
+  return isWebm ? 'webm' : (CONTAINERS.find(name => FORMATS[name].reader === reader) ?? 'other');
+}
+
+function readClock(report: Report, streams: Streams): Facts['clock'] {
+  const timelines = tracksOf(streams).map((stream: Fields) => report.timeline(stream));
+  const indexed = ['mov', 'matroska', 'avi', 'flv', 'asf', 'mxf', 'dv'].includes(report.reader);
+  const byClock = report.isBroadcast && !timelines.some(({ jumps }) => jumps);
+  return {
+    originMs: Math.max(-1e15, Math.min(1e15, originOf(report) * 1000)),
+    seeking: indexed ? 'index' : byClock ? 'clock' : 'none',
+    broadcast: report.isBroadcast,
+    longestPauseMs: report.isBroadcast ? inMs(Math.max(...timelines.map(t => t.longestGap))) : 0,
+  };
+}
+
+/** Whether a report of the ends is as good as a whole read. Throws what its header shows is refused. */
+export function endsSuffice(report: Report): boolean {
+  const streams = chooseStreams(report);
+  refuseByHeader(report, streams);
+  const tracks = tracksOf(streams);
+  return (
+    !streams.soundUnreadable &&
+    tracks.every(stream => statesItsFacts(report, stream)) &&
+    readEnding(report, tracks) === 'whole'
+  );
+}
+
+/** The facts in a report, as far as its depth allows. Throws what is refused. */
+export function readFacts(report: Report): Facts {
+  const streams = chooseStreams(report);
+  refuseByHeader(report, streams);
+  const tracks = tracksOf(streams);
+  const ending = readEnding(report, tracks);
+  if (ending === 'cut-short') {
+    throw new Failure('INCOMPLETE', report.log);
+  }
+  const video = streams.video ? readVideo(report, streams.video) : null;
+  const sounds = streams.sounds.map(stream => readSound(report, stream));
+  const durationMs = Math.max(...[...(video ? [video] : []), ...sounds].map(endMs));
+  if (durationMs > MAX_DURATION_MS) {
+    throw new Failure('TOO_LARGE');
+  }
+  const sizeBytes = Math.floor(positive(report.format.size) ?? 0);
+  if (!(sizeBytes >= 1 && (video ?? { durationMs }).durationMs >= 1)) {
+    throw new Failure('UNREADABLE', report.log);
+  }
+  return {
+    container: readContainer(report),
+    sizeBytes,
+    durationMs,
+    capturedAt: captureDate(report.format, tracks[0] ?? {}),
+    unfinished: ending === 'unfinished',
+    clock: readClock(report, streams),
+    video,
+    sounds,
+    soundUnreadable: streams.soundUnreadable,
+    streams: report.streams.length,
+  };
+}

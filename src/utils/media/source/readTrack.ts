@@ -1,0 +1,57 @@
+import { MAX_DURATION_MS, type Track } from './facts';
+import { finite, positive, word, type Fields } from './fields';
+import type { Report } from './report';
+
+/** Only an MP4 that is not in fragments states each track's length, frames and bitrate. */
+export const statesItsFacts = (report: Report, stream: Fields): boolean =>
+  report.reader === 'mov' &&
+  [stream.duration, stream.nb_frames, stream.bit_rate].every(positive) &&
+  Number(stream.nb_frames) >= report.timeline(stream).packets;
+
+/** The file's own time at the start of its timeline, in seconds. */
+export const originOf = (report: Report): number => finite(report.format.start_time) ?? 0;
+
+/** Seconds as milliseconds to the microsecond, never negative, and at most just past the limit. */
+export const inMs = (seconds: number): number =>
+  Math.round(Math.min(MAX_DURATION_MS + 1, Math.max(0, seconds * 1000) || 0) * 1000) / 1000;
+
+/** In the file's own seconds. */
+function extent(report: Report, stream: Fields): { start: number; end: number } {
+  const { start, end, last, times } = report.timeline(stream);
+  if (statesItsFacts(report, stream)) {
+    const from = finite(stream.start_time) ?? 0;
+    const stated = from + Number(stream.duration);
+    // With B-frames, an MP4 that ends in a pause states a length that leaves its last frames out.
+    const firstFrame = Math.abs((times[1] ?? 0) - (times[0] ?? 0));
+    return { start: from, end: last >= stated ? last + Math.min(end - last, firstFrame) : stated };
+  }
+  // An AVI may end in empty frames, which repeat the last one and are not listed.
+  const padded =
+    report.reader === 'avi' && stream.codec_type === 'video' && positive(stream.nb_frames);
+  return { start, end: Math.max(end, (padded && positive(stream.duration)) || -Infinity) };
+}
+
+export function readTrack(report: Report, stream: Fields): Track {
+  const { bytes, covered } = report.timeline(stream);
+  const { start, end } = extent(report, stream);
+  const seconds = report.depth === 'whole' ? end - start : covered;
+  const stated = report.depth === 'ends' && statesItsFacts(report, stream);
+  return {
+    index: Number(stream.index),
+    codec: word(stream.codec_name),
+    startMs: inMs(start - originOf(report)),
+    durationMs: inMs(end - start),
+    bitrateBps: stated
+      ? (Number(stream.bit_rate) * Number(stream.duration)) /
+        Math.max(end - start, Number(stream.duration))
+      : (bytes * 8) / Math.max(seconds, 0.001),
+  };
+}
+
+/** All of a track's packets, or null if only a whole read can count them. */
+export function packetCount(report: Report, stream: Fields): number | null {
+  if (report.depth === 'whole') {
+    return report.timeline(stream).packets;
+  }
+  return statesItsFacts(report, stream) ? Number(stream.nb_frames) : null;
+}
