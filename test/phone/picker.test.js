@@ -85,6 +85,17 @@ describe.each(['android', 'ios'])('Files on %s', os => {
     await pickSeveral('files', { sound: true });
     expect(pickers.asked.map(({ type }) => type)).toEqual([['video/*'], ['video/*', 'audio/*']]);
   });
+
+  test('keeps access to a file that was picked twice until both picks are released', async () => {
+    const original = pickers.choose(FILE, NAME);
+    const first = await pick('files');
+    pickers.chooseAgain(original);
+    const second = await pick('files');
+    await picker.release(first);
+    expect(held()).toEqual([second.previewUrl]);
+    await picker.release(second);
+    expect(held()).toEqual([]);
+  });
 });
 
 describe('on Android', () => {

@@ -40,8 +40,8 @@ export interface Picker {
   /** Calls back with what another app shares, or is dropped on the page; also for the launch. */
   onShared(listener: (files: Picked[]) => void): void;
   /**
-   * Gives up access, and removes any copy that we caused. Never touches the original. Two picks of
-   * one `uri` are released together.
+   * Gives up access, and removes any copy that we caused. Never touches the original. A file that
+   * was picked twice is released twice, and stays readable until then.
    */
   release(video: PickedVideo): Promise<void>;
 }

@@ -25,6 +25,9 @@ const pickers = {
     return file;
   },
 
+  /** Adds one of the user's own files to the next pick. */
+  chooseAgain: file => choices.push({ file }),
+
   /** The next save to Files goes to a new folder, which is returned. Android may report `error`. */
   chooseDestination(error = null) {
     destination = { folder: fs.mkdtempSync(path.join(disk.user, 'saved-')), error };
