@@ -45,15 +45,11 @@ export function callRoutes(workshop: Workshop) {
 
       const pageFile = 'sizeBytes' in file ? new PageFile(file.sizeBytes, say) : undefined;
       const url = `http://127.0.0.1:${request.socket.localPort}${request.baseUrl}/${id}/file`;
-      const ended = runStep(
-        pageFile ? overLoopback(workshop, url, pageFile.sizeBytes) : workshop,
-        step,
-        {
-          input: 'outputName' in file ? outputPath(file.outputName) : url,
-          signal: cancel.signal,
-          onProgress: progress => say({ progress }),
-        },
-      )
+      const ended = runStep(pageFile ? overLoopback(workshop, url) : workshop, step, {
+        input: 'outputName' in file ? outputPath(file.outputName) : url,
+        signal: cancel.signal,
+        onProgress: progress => say({ progress }),
+      })
         .then(
           result => say({ result }),
           (error: unknown) => say({ failure: asFailure(error).code }),

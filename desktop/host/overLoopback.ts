@@ -4,7 +4,7 @@ import type { Command, Workshop } from '../../src/utils/media/job/workshop';
 const HTTP = ['-protocol_whitelist', 'http,tcp', '-http_proxy', ''];
 
 /** A workshop in which `url`, an address of this host, can be read as any file can. */
-export function overLoopback(workshop: Workshop, url: string, sizeBytes: number): Workshop {
+export function overLoopback(workshop: Workshop, url: string): Workshop {
   const { engine } = workshop;
   const adapt = (input: string, command: Command): Command =>
     input === url
@@ -17,6 +17,5 @@ export function overLoopback(workshop: Workshop, url: string, sizeBytes: number)
       probe: (input, command, onLine) => engine.probe(input, adapt(input, command), onLine),
       run: (input, command, onPosition) => engine.run(input, adapt(input, command), onPosition),
     },
-    size: async path => (path === url ? sizeBytes : workshop.size(path)),
   };
 }

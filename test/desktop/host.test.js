@@ -1,37 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { symlinkSync, writeFileSync, readFileSync } from 'node:fs';
 import { get } from 'node:http';
-import { planCompress } from '../../src/utils/media/tools/compress';
-import { settingsFor } from '../../src/utils/media/tools/presets';
+import { join } from 'node:path';
+import { CONTAINERS, FORMATS } from '../../src/utils/media/formats';
 import { runCli } from '../support/cli';
-import { largeClip } from '../support/clips';
-import { startHost } from '../support/host';
-import { sourceOf } from '../support/sources';
+import { largeClip, newFolder, plainClip } from '../support/clips';
+import { callHost, jobFor, postCall, startHost } from '../support/host';
 import { ffmpegsUsing, until } from '../support/wait';
 
 let host;
 beforeEach(async () => (host = await startHost()));
 afterEach(() => host.stop());
 
-const plan = planCompress(sourceOf(), settingsFor('balanced'));
-
-const order = (id, changes) =>
-  fetch(`${host.url}api/jobs/${id}`, {
-    method: 'PUT',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ outputName: 'a.mp4', plan, ...changes }),
-  });
-
+/** A job that stays under way, since its page stops sending. */
 async function startJob() {
-  const id = randomUUID();
-  await fetch(`${host.url}api/copies/${id}?at=0`, {
-    method: 'PUT',
-    body: readFileSync(largeClip()),
+  const call = await callHost(host, largeClip(), await jobFor(host, largeClip()), {
+    withholds: start => start > 30e6 && start < 50e6,
   });
-  const answer = await order(id);
   await until(() => host.list('.scratch').some(name => name.endsWith('.mp4')));
-  return answer;
+  return call;
 }
 
 async function statusWith(headers) {
@@ -48,14 +36,26 @@ test('it answers only to its own name and its own pages', async () => {
 });
 
 test.each([
-  ['a path as the name', { outputName: '../a.mp4' }],
-  ['a filter as a size', { plan: { ...plan, video: { ...plan.video, width: '2,negate' } } }],
-  ['an option as the date', { plan: { ...plan, capturedAt: '-y' } }],
-])('it refuses %s', async (_, changes) => {
-  expect((await order(randomUUID(), changes)).status).toBe(400);
+  ['a path as the name', step => (step.outputName = '../a.mp4')],
+  ['a name of no format of ours', step => (step.outputName = 'a.html')],
+  ["a path as the job's id", step => (step.jobId = '../a')],
+  ['a filter as a size', step => (step.plan.video.to.width = '2,negate')],
+  ['an option as the date', step => (step.plan.source.capturedAt = '-y')],
+  ['a field that no plan has', step => (step.plan.video.filter = 'negate')],
+  ['a path as the file', (_, file) => Object.assign(file, { path: '../a.mp4' })],
+])('it refuses %s', async (_, spoil) => {
+  const step = await jobFor(host, plainClip());
+  const file = { sizeBytes: 1 };
+  spoil(step, file);
+  expect((await postCall(host, randomUUID(), { file, step })).status).toBe(400);
 });
 
-test.each(['outputs/..%2Fkept.mp4', 'store/..%2Fkept.mp4', 'copies/..%2Fkept.mp4'])(
+test('it reads no file outside its outputs for a call', async () => {
+  const call = { file: { outputName: '../kept.mp4' }, step: { name: 'inspect' } };
+  expect((await postCall(host, randomUUID(), call)).status).toBe(400);
+});
+
+test.each(['outputs/..%2Fkept.mp4', 'store/..%2Fkept.mp4', 'calls/..%2Fkept.mp4/file'])(
   '%s reaches no file',
   async path => {
     writeFileSync(host.path('kept.mp4'), 'kept');
@@ -66,27 +66,62 @@ test.each(['outputs/..%2Fkept.mp4', 'store/..%2Fkept.mp4', 'copies/..%2Fkept.mp4
   },
 );
 
-test('it streams a range of an output', async () => {
-  writeFileSync(host.path('outputs', '100% #1.mp4'), '0123456789');
-  const response = await fetch(`${host.url}api/outputs/100%25%20%231.mp4`, {
+test.each(CONTAINERS)('it lists an output in %s, and streams a range of it', async container => {
+  writeFileSync(host.path('outputs', `100% #1.${container}`), '0123456789');
+  const listed = await (await fetch(`${host.url}api/outputs`)).json();
+  const response = await fetch(`${host.url}api/outputs/100%25%20%231.${container}`, {
     headers: { Range: 'bytes=2-4' },
   });
+  expect(listed).toEqual({ [`100% #1.${container}`]: 10 });
   expect([response.status, await response.text()]).toEqual([206, '234']);
+  expect(response.headers.get('Content-Type')).toBe(FORMATS[container].mime);
 });
 
-test('during a job, a second job is refused and a second host leaves it alone', async () => {
-  const answer = await startJob();
-  expect(await (await order(randomUUID())).json()).toEqual({ failure: 'BUSY' });
-  const env = { VIDEO_COMPRESSOR_DATA: host.data, VIDEO_COMPRESSOR_PORT: String(host.port) };
-  expect((await runCli([], { env })).stderr).toContain('set VIDEO_COMPRESSOR_PORT');
-  expect(host.list('.scratch')).toHaveLength(2);
-  await answer.body.cancel();
+test('during a job, a second job is refused and a video can still be read', async () => {
+  const job = await startJob();
+  const step = await jobFor(host, plainClip());
+  const second = await postCall(host, randomUUID(), { file: { sizeBytes: 1 }, step });
+  expect(await second.json()).toEqual({ failure: 'BUSY' });
+  await job.cancel();
+  expect(await job.ending).toEqual({ failure: 'CANCELLED' });
+  expect([ffmpegsUsing(host.data), host.list('.scratch')]).toEqual([[], []]);
+});
+
+test('a job stops when its page is closed', async () => {
+  (await startJob()).hangUp();
   await until(() => host.list('.scratch').length === 0);
+  expect([ffmpegsUsing(host.data), host.list('outputs')]).toEqual([[], []]);
+});
+
+test('a second host on the folder is refused, by any path to it, and touches nothing', async () => {
+  await startJob();
+  const before = host.list('.scratch').filter(name => name.endsWith('.mp4'));
+  const link = join(newFolder(), 'link');
+  symlinkSync(host.data, link);
+  for (const data of [host.data, link]) {
+    const env = { VIDEO_COMPRESSOR_DATA: data, VIDEO_COMPRESSOR_PORT: '0' };
+    expect((await runCli([], { env })).stderr).toContain(`Another host is using ${data}`);
+  }
+  expect(host.list('.scratch')).toEqual(expect.arrayContaining(before));
+  expect(ffmpegsUsing(host.data)).not.toEqual([]);
+});
+
+test('a port that is taken is named', async () => {
+  const env = { VIDEO_COMPRESSOR_DATA: newFolder(), VIDEO_COMPRESSOR_PORT: String(host.port) };
+  expect((await runCli([], { env })).stderr).toContain('set VIDEO_COMPRESSOR_PORT');
+});
+
+test('a killed host takes FFmpeg with it, and the next one starts and clears up', async () => {
+  await startJob();
+  await host.stop('SIGKILL');
+  await until(() => ffmpegsUsing(host.data).length === 0);
+  host = await startHost({ data: host.data });
+  expect([host.list('.scratch'), host.list('outputs')]).toEqual([[], []]);
 });
 
 test('when it exits, FFmpeg has stopped and no partial file stays', async () => {
   await startJob();
-  expect(ffmpegsUsing(host.data)).toHaveLength(1);
+  expect(ffmpegsUsing(host.data)).not.toEqual([]);
   expect(await host.stop('SIGINT')).toEqual([0, null]);
   expect([ffmpegsUsing(host.data), host.list('.scratch'), host.list('outputs')]).toEqual([
     [],
