@@ -1,72 +1,120 @@
 import { phone } from './fakes/phone';
+import fs from 'node:fs';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { digest, plainClip } from '../support/clips';
-import { until } from '../support/wait';
+import { isHardware } from './fakes/hardware';
+import { eventually, see, tap } from './user';
 
-const { disk, ffmpegKit, photos, pickers, shareSheet } = phone;
-const PATIENCE = { timeout: 60_000 };
+const { disk, ffmpegKit, otherApps, photos, pickers, shareSheet } = phone;
 
-async function tap(name) {
-  const button = await screen.findByRole('button', { name }, PATIENCE);
-  await act(() => fireEvent.press(button));
-}
-const see = text => screen.findByText(text, {}, PATIENCE);
+const encodes = () => ffmpegKit.running().filter(({ args }) => isHardware(args));
+const hang = () => ffmpegKit.withHardware(() => ({ hang: 'until cancelled' }));
+const scratchFiles = () => disk.appFiles().filter(name => !/\/(outputs|thumbnails)\//.test(name));
+const player = () => screen.container.queryAll(({ type }) => type === 'Video')[0];
 
-// The store starts when App is imported, so this file has one launch, on iOS.
-test('the whole app: a job that iOS interrupts, acceptance 11, Share and a rebuild', async () => {
+let App, source, rerender;
+beforeAll(() => {
   phone.reset({ os: 'ios' });
-  const App = require('../../App').default;
-  const { rerender } = await render(<App />);
+  App = require('../../App').default;
+  source = plainClip('Holiday.mov', 2, '320x180');
+});
+beforeEach(async () => {
+  ffmpegKit.withHardware();
+  ({ rerender } = await render(<App />));
+});
 
-  const source = plainClip('Holiday.mov');
-  const before = digest(source);
-  pickers.choose(source, 'Holiday.mov');
-  await tap(/choose a video/i);
-  await see('Holiday.mov');
+async function start(tool, name, ...choices) {
+  const original = pickers.choose(source, name);
+  await tap(new RegExp(`^${tool}\\. `));
+  await see(name);
+  for (const choice of choices) {
+    await tap(choice, 'radio');
+  }
+  await tap(new RegExp(`${tool}$`));
+  return original;
+}
 
-  const isEncode = args => args.includes('-c:v');
-  ffmpegKit.script = ({ args }) => (isEncode(args) ? { hang: 'until cancelled' } : undefined);
-  await tap(/compress$/i);
-  const encodes = () => ffmpegKit.running().filter(({ args }) => isEncode(args));
-  await act(() => until(() => encodes().length > 0));
+test('acceptance check 11: saving asks for access, and once it is granted the gallery has the file once', async () => {
+  const original = await start('Compress', 'Holiday.mov');
+  await see('Result');
+
+  photos.access = 'denied';
+  await tap(/Save to Gallery/);
+  await see('Allow gallery access');
+  await tap(/Open settings/);
+  expect([photos.settingsOpened, photos.saved]).toEqual([1, []]);
+
+  photos.access = 'granted';
+  await tap(/Save to Gallery/);
+  await see('Saved to Gallery');
+  await act(() => fireEvent.press(screen.getByRole('button', { name: /Saved to Gallery/ })));
+  expect(photos.saved).toMatchObject([{ album: 'Compressed' }]);
+
+  await tap(/Share$/);
+  await eventually(() => expect(shareSheet.opened).toMatchObject([{ type: 'video/mp4' }]));
+  await tap('Done');
+  expect(digest(original)).toBe(digest(source));
+  // The copy from Photos, its poster and the attempts are gone: an output and a thumbnail stay.
+  await eventually(() => expect(disk.appFiles()).toHaveLength(2));
+});
+
+test('a job that iOS interrupts starts again on return, and says so', async () => {
+  hang();
+  await start('Compress', 'Interrupted.mov');
+  await eventually(() => expect(encodes()).toHaveLength(1));
   expect(phone.screen.keptAwake).toBe(true);
   await act(async () => phone.setAppState('background'));
   await see(/so it started again/);
   expect(encodes()).toHaveLength(0);
-  ffmpegKit.script = () => {};
+  ffmpegKit.withHardware();
   await act(async () => phone.setAppState('active'));
   await see('Result');
   expect(phone.screen.keptAwake).toBe(false);
+  await tap('Done');
+});
 
-  photos.access = 'denied';
-  await tap(/save to gallery/i);
-  await tap(/open settings/i);
-  expect([photos.settingsOpened, photos.saved]).toEqual([1, []]);
+test('acceptance check 5: on iOS a WEBM plays as a preview copy, and is saved to Files', async () => {
+  await start('Convert', 'Web.mov', 'WEBM');
+  await see('Result');
+  await tap('Play');
+  expect(player().props.source.uri).toMatch(/\.webm$/);
+  await act(() => player().props.onError({ error: { code: -11828 } }));
+  await see(/A small preview copy/);
+  const copy = disk.resolveUrl(player().props.source.uri);
+  expect([copy.endsWith('.mp4'), fs.existsSync(copy)]).toEqual([true, true]);
 
-  photos.access = 'granted';
-  await tap(/save to gallery/i);
-  await tap(/saved to gallery/i);
-  expect(photos.saved).toMatchObject([{ album: 'Compressed' }]);
+  const folder = pickers.chooseDestination();
+  await tap(/Save to Files/);
+  await eventually(() =>
+    expect(fs.readdirSync(folder)).toEqual([expect.stringMatching(/\.webm$/)]),
+  );
+  await tap('Done');
+  await eventually(() => expect(scratchFiles()).toEqual([]));
+});
 
-  await tap(/share/i);
-  await act(() => until(() => shareSheet.opened.length === 1));
-  expect(digest(source)).toBe(before);
-  // The copy from Photos, its poster and the attempts are gone: an output and a thumbnail stay.
-  await act(() => until(() => disk.appFiles().length === 2));
+test('of two videos of one name from Photos, one is made and the other is named with its cause', async () => {
+  ['Twin.mov', 'Twin.mov', 'Other.mov'].forEach(name => pickers.choose(source, name));
+  await tap(/^Compress\. /);
+  await see(/only one video of each name/);
+  await tap(/Compress 2 videos/);
+  await see('2 of 3 videos ready');
+  await tap('Done');
+  await eventually(() => expect(scratchFiles()).toEqual([]));
+});
 
-  // Screens that are rebuilt during a job find their way back to it.
-  await tap(/^done$/i);
-  pickers.choose(source, 'Again.mov');
-  await tap(/choose a video/i);
-  await see('Again.mov');
-  ffmpegKit.script = ({ args }) => (isEncode(args) ? { hang: 'until cancelled' } : undefined);
-  await tap(/compress$/i);
-  await act(() => until(() => encodes().length > 0));
+test('rebuilt screens return to their job, and a video that is shared meanwhile waits for its end', async () => {
+  hang();
+  await start('Compress', 'Again.mov');
+  await eventually(() => expect(encodes()).toHaveLength(1));
+  await act(async () => otherApps.share([disk.userFile(source, 'Shared.mov')]));
   await rerender(<App key="rebuilt" />);
   await see('Compressing');
   await see('Again.mov');
-  await screen.findByRole('button', { name: 'Cancel', disabled: false }, PATIENCE);
   await tap('Cancel');
-  await see('Choose a video');
+  await see('Which tool?');
+  await see('Shared.mov');
   expect(encodes()).toHaveLength(0);
+
+  await tap('Cancel');
+  await eventually(() => expect(scratchFiles()).toEqual([]));
 });

@@ -11,6 +11,7 @@ const { createInterface } = require('node:readline');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { NativeModules } = require('react-native');
 const { grants } = require('./grants');
+const { isHardware, played } = require('./hardware');
 
 const CANCELLED = 255;
 const PROFILES = { LC: 1, 'HE-AAC': 4, 'HE-AACv2': 28, 'Constrained Baseline': 578, High: 100 };
@@ -39,6 +40,11 @@ const ffmpegKit = {
 
   /** The most sessions that were under way at one time. */
   mostAtOnce: 0,
+
+  /** From now on, `behave(args)` answers for the hardware encoders, which are otherwise missing. */
+  withHardware(behave = played) {
+    ffmpegKit.script = ({ args }) => (isHardware(args) ? behave(args) : undefined);
+  },
 
   running: () => ffmpegKit.sessions.filter(({ state }) => state !== 'ended'),
 
