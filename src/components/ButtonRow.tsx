@@ -12,5 +12,5 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  cell: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%' },
 });

@@ -4,7 +4,9 @@ import { Words } from './Words';
 export function FileFacts({ name, facts }: { name: string; facts: string[] }) {
   return (
     <View accessible>
-      <Words style={styles.name}>{name}</Words>
+      <Words kind="small" numberOfLines={3} style={styles.name}>
+        {name}
+      </Words>
       <Words kind="small" tone="muted">
         {facts.join(' · ')}
       </Words>

@@ -60,7 +60,7 @@ export function JobRow(props: JobRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: 16, borderBottomWidth: 1 },
+  row: { flexDirection: 'row', borderBottomWidth: 1 },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   words: { flex: 1 },
   name: { fontWeight: '600' },

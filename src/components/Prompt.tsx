@@ -1,13 +1,17 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { ActionButton, type Action } from './ActionButton';
+import { ButtonRow } from './ButtonRow';
 import { useTapGuard } from './TapGuard';
 import { CORNER, useColours } from './theme';
+import { useSideways } from './useSideways';
 import { Words } from './Words';
 
 interface Props {
   title: string;
+  /** The file that it is about. */
+  subject?: string;
   text?: string;
   /** Each also closes the prompt. */
   actions: Action[];
@@ -20,13 +24,35 @@ interface Props {
 
 /** A question over the screen. It is open for as long as it is rendered. */
 export function Prompt(props: Props) {
-  const { title, text, actions, dismissLabel = 'Cancel', onClose, forTyping, children } = props;
+  const {
+    title,
+    subject,
+    text,
+    actions,
+    dismissLabel = 'Cancel',
+    onClose,
+    forTyping,
+    children,
+  } = props;
   const { elevation } = useColours();
   const guard = useTapGuard();
   useLayoutEffect(() => {
     guard();
     return guard;
   }, [guard]);
+
+  const sideways = useSideways();
+  const dismissal: Action = { kind: 'plain', label: dismissLabel, onPress() {} };
+  const buttons = [...actions, dismissal].map(action => (
+    <ActionButton
+      key={action.label}
+      {...action}
+      onPress={() => {
+        onClose();
+        action.onPress();
+      }}
+    />
+  ));
   return (
     <Portal>
       <Modal
@@ -35,32 +61,36 @@ export function Prompt(props: Props) {
         dismissableBackButton
         onDismiss={onClose}
         style={forTyping && styles.top}
-        contentContainerStyle={[styles.sheet, { backgroundColor: elevation.level3 }]}
+        contentContainerStyle={[
+          styles.sheet,
+          sideways && styles.wide,
+          { backgroundColor: elevation.level3 },
+        ]}
       >
-        <ScrollView
-          role="dialog"
-          aria-label={title}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
-        >
-          <Words kind="title" role="heading">
-            {title}
-          </Words>
-          {text && <Words style={styles.text}>{text}</Words>}
-          {children}
-          {actions.map(action => (
-            <ActionButton
-              key={action.label}
-              {...action}
-              onPress={() => {
-                onClose();
-                action.onPress();
-              }}
-            />
-          ))}
-          <ActionButton kind="plain" label={dismissLabel} onPress={onClose} />
-        </ScrollView>
+        <View role="dialog" aria-label={title} style={styles.dialog}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.scroller}
+            contentContainerStyle={styles.stack}
+          >
+            <Words kind="title" role="heading">
+              {title}
+            </Words>
+            {subject && (
+              <Words kind="small" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+                {subject}
+              </Words>
+            )}
+            {text && <Words>{text}</Words>}
+            {children}
+          </ScrollView>
+          {sideways ? (
+            <ButtonRow>{buttons}</ButtonRow>
+          ) : (
+            <View style={styles.stack}>{buttons}</View>
+          )}
+        </View>
       </Modal>
     </Portal>
   );
@@ -76,6 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER,
   },
   scroller: { flexGrow: 0 },
-  content: { gap: 8, padding: 20, paddingBottom: 8 },
-  text: { marginBottom: 8 },
+  wide: { maxWidth: 560 },
+  dialog: { flexShrink: 1, gap: 16, padding: 20, paddingBottom: 12 },
+  stack: { gap: 8 },
 });

@@ -31,7 +31,8 @@ export function RemovePrompt(props: Props) {
   return (
     <Prompt
       title={`Remove ${one ? 'this file' : formatCount(names.length, 'file')}?`}
-      text={one ? `${names[0]}\n\n${whatIsAtStake(props)}` : whatIsAtStake(props)}
+      subject={one ? names[0] : undefined}
+      text={whatIsAtStake(props)}
       onClose={onClose}
       actions={
         files > 0

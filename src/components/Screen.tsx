@@ -1,9 +1,9 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconAction } from './IconAction';
-import { Scroller } from './Scroller';
-import { useTapGuard } from './TapGuard';
+import { Scroller, type ScrollerProps } from './Scroller';
+import { useGuardOnChange } from './TapGuard';
 import { RULE, useColours } from './theme';
 import { Toast } from './Toast';
 import { useSideways } from './useSideways';
@@ -12,7 +12,7 @@ import { Words } from './Words';
 /** Below this height, as over a keyboard, a fixed footer would leave no room for the content. */
 const ROOM_FOR_FOOTER = 400;
 
-interface Props {
+interface Props extends ScrollerProps {
   /** A new title is a new screen to the user, so it starts the tap guard. */
   title: string;
   onBack?(): void;
@@ -24,27 +24,18 @@ interface Props {
   aboveTabs?: boolean;
   /** The content scrolls by itself, or not at all. */
   ownScrolling?: boolean;
-  /** Scrolls to the end when the content grows, to show controls that have just appeared. */
-  followEnd?: boolean;
-  children?: ReactNode;
 }
 
 /** The frame of every screen. It keeps all clear of the system's bars and of the keyboard. */
 export function Screen(props: Props) {
-  const { title, onBack, corner, footer, aboveTabs, ownScrolling, followEnd, children } = props;
+  const { title, onBack, corner, footer, aboveTabs, ownScrolling, followEnd, news, children } =
+    props;
   const { background, onSurface } = useColours();
   const sideways = useSideways();
   const [short, setShort] = useState(false);
   const footerScrolls = short && !sideways && !ownScrolling;
 
-  const guard = useTapGuard();
-  const shownTitle = useRef(title);
-  useLayoutEffect(() => {
-    if (shownTitle.current !== title) {
-      shownTitle.current = title;
-      guard();
-    }
-  }, [guard, title]);
+  useGuardOnChange(title);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: background }]}>
@@ -66,7 +57,7 @@ export function Screen(props: Props) {
             {ownScrolling ? (
               children
             ) : (
-              <Scroller followEnd={followEnd}>
+              <Scroller followEnd={followEnd} news={news}>
                 {children}
                 {footerScrolls && <View style={styles.stack}>{footer}</View>}
               </Scroller>

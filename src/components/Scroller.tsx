@@ -1,4 +1,4 @@
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { Glyph } from './Glyph';
 import { CORNER, useColours } from './theme';
@@ -13,20 +13,28 @@ type Field = ComponentRef<typeof TextInput>;
 /** Buttons take the focus too, and must not move while they are pressed. */
 const isField = (target: unknown): target is Field => 'isFocused' in Object(target);
 
-interface Props {
+export interface ScrollerProps {
   /** Scrolls to the end when the content grows, to show controls that have just appeared. */
   followEnd?: boolean;
-  children: ReactNode;
+  /** What is told at the top of the content. Each new one scrolls there. */
+  news?: object | boolean;
+  children?: ReactNode;
 }
 
 /** A screen's content. It marks where there is more, and keeps the field being typed in in view. */
-export function Scroller({ followEnd, children }: Props) {
+export function Scroller({ followEnd, news, children }: ScrollerProps) {
   const { inverseSurface, inverseOnSurface } = useColours();
   const frame = useRef<ComponentRef<typeof View>>(null);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const field = useRef<Field | null>(null);
   const extent = useRef({ offset: 0, shown: 0, whole: 0 });
   const [more, setMore] = useState(false);
+
+  useEffect(() => {
+    if (news) {
+      scroller.current?.scrollTo({ y: 0 });
+    }
+  }, [news]);
 
   function note(change: Partial<typeof extent.current>) {
     const { offset, shown, whole } = Object.assign(extent.current, change);
@@ -91,10 +99,9 @@ const styles = StyleSheet.create({
   more: {
     position: 'absolute',
     bottom: 0,
-    alignSelf: 'center',
-    paddingHorizontal: 14,
+    right: 0,
+    padding: 3,
     borderTopLeftRadius: CORNER,
-    borderTopRightRadius: CORNER,
     pointerEvents: 'none',
   },
 });

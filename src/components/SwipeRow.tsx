@@ -42,7 +42,9 @@ export function SwipeRow({ enabled, onSwipe, children }: Props) {
         <Glyph name="delete" colour={BLACK} />
       </View>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={{ backgroundColor: background, transform: [{ translateX }] }}>
+        <Animated.View
+          style={[styles.content, { backgroundColor: background, transform: [{ translateX }] }]}
+        >
           {children(swiping)}
         </Animated.View>
       </GestureDetector>
@@ -52,6 +54,7 @@ export function SwipeRow({ enabled, onSwipe, children }: Props) {
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
+  content: { paddingHorizontal: 16 },
   under: {
     position: 'absolute',
     top: 1,

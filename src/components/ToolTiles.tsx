@@ -15,7 +15,7 @@ const PROMISES: Record<Tool, string> = {
   trim: 'Cut it down to the good part',
 };
 
-const MARK = { least: 24, most: 96, margin: 12 };
+const MARK = { least: 24, most: 80, margin: 12 };
 /** From this size of text up, two tiles to a line would break their words. */
 const LARGE_TEXT = 1.5;
 

@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useTapGuard } from '../components/TapGuard';
+import { useGuardOnChange } from '../components/TapGuard';
 import { CompareScreen } from '../screens/CompareScreen';
 import { ProcessingScreen } from '../screens/ProcessingScreen';
 import { ResultScreen } from '../screens/ResultScreen';
@@ -14,9 +15,21 @@ import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackRoutes>();
 
+interface Stacked {
+  state: { routes: { key: string }[] };
+  children: ReactNode;
+}
+
+/** Going back brings new buttons under the finger just as going on does. */
+function Guarded({ state, children }: Stacked) {
+  useGuardOnChange(state.routes.at(-1)?.key);
+  return children;
+}
+
+const guarded = (stacked: Stacked) => <Guarded {...stacked} />;
+
 export function RootNavigator() {
   const { dark, colors } = useTheme();
-  const guard = useTapGuard();
   const theme = {
     ...DefaultTheme,
     dark,
@@ -31,7 +44,7 @@ export function RootNavigator() {
     <Shell>
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
         <Stack.Navigator
-          screenListeners={{ focus: guard }}
+          layout={guarded}
           screenOptions={{ headerShown: false, cardStyle: styles.card }}
         >
           <Stack.Screen name="Tabs" component={Tabs} />

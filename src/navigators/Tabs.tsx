@@ -39,7 +39,7 @@ export function Tabs({ navigation }: StackProps<'Tabs'>) {
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: sideways ? 'beside-icon' : 'below-icon',
-        tabBarLabelStyle: [fonts.titleMedium, styles.label],
+        tabBarLabelStyle: [fonts.titleMedium, styles.label, sideways && styles.beside],
         tabBarStyle: [
           styles.bar,
           !sideways && styles.upright,
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
   upright: { paddingTop: 3 },
   icon: { width: 52, height: 28, alignItems: 'center', justifyContent: 'center' },
   focused: { backgroundColor: YELLOW, borderRadius: CORNER },
+  beside: { marginStart: 12 },
   label: { fontSize: 15, lineHeight: 20, textTransform: 'uppercase' },
 });

@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { Banner } from '../components/Banner';
-import { Chips } from '../components/Chips';
 import { FileFacts } from '../components/FileFacts';
 import { Screen } from '../components/Screen';
+import { Segments } from '../components/Segments';
 import { ToolTiles } from '../components/ToolTiles';
 import { Waiting } from '../components/Waiting';
 import type { TabProps } from '../navigators/routes';
@@ -18,7 +18,7 @@ import { formatBytes, formatCount } from '../utils/text/units';
 import { Problems } from './Problems';
 import { StorageWarning } from './StorageWarning';
 
-const ORIGIN_NAMES = { photos: 'From Photos', files: 'From Files' };
+const ORIGIN_NAMES = { photos: 'Photos', files: 'Files' };
 
 /** Only while Home is in view: a slow read opens nothing over what the user has gone on to. */
 function useFormOpening({ navigate }: TabProps<'Home'>['navigation']) {
@@ -65,6 +65,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       <Screen
         title="Which tool?"
         aboveTabs
+        news={shared}
         corner={
           <ActionButton kind="plain" label="Cancel" onPress={() => dispatch(dismissShared())} />
         }
@@ -78,7 +79,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
     );
   }
   return (
-    <Screen title="Video Compressor" aboveTabs>
+    <Screen title="Video Compressor" aboveTabs news={refusal ?? reading}>
       {reading ? (
         <Waiting text="Reading the video…" onCancel={() => dispatch(cancelReading())} />
       ) : (
@@ -87,8 +88,8 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       <StorageWarning />
       {refusal && <Problems of={[refusal, ...refusal.others]} />}
       {origins.length > 1 && (
-        <Chips
-          label="Where to choose from"
+        <Segments
+          label="Choose from"
           choices={origins.map(value => ({ value, label: ORIGIN_NAMES[value] }))}
           chosen={origin}
           onChoose={setOrigin}

@@ -18,7 +18,7 @@ interface Props {
   source: Facts;
 }
 
-/** What stands in the press: the tool's icon, and then a frame of the video at hand. */
+/** What stands in the press: an icon, and then a frame of the video at hand. */
 export function OrderPoster({ tool, video, source }: Props) {
   const [clip] = useState({ video, source });
   const { urls, show } = useStills(clip);
@@ -32,6 +32,6 @@ export function OrderPoster({ tool, video, source }: Props) {
   return urls[0] ? (
     <Image source={{ uri: urls[0] }} style={StyleSheet.absoluteFill} />
   ) : (
-    <Glyph name={TOOL_ICONS[tool]} colour={BLACK} size={40} />
+    <Glyph name={tool === 'audio' ? TOOL_ICONS.audio : 'play'} colour={BLACK} size={56} />
   );
 }

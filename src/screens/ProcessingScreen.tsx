@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { ButtonRow } from '../components/ButtonRow';
 import { JobProgress } from '../components/JobProgress';
@@ -8,7 +8,7 @@ import { Prompt } from '../components/Prompt';
 import { Screen } from '../components/Screen';
 import { Standstill } from '../components/Standstill';
 import { Tally } from '../components/Tally';
-import { useTapGuard } from '../components/TapGuard';
+import { useGuardOnChange, useTapGuard } from '../components/TapGuard';
 import { Words } from '../components/Words';
 import type { StackProps } from '../navigators/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -168,8 +168,7 @@ export function ProcessingScreen({ navigation }: StackProps<'Processing'>) {
   const failure = shown && 'code' in shown ? shown : null;
 
   // Retry and Cancel take each other's place.
-  const guard = useTapGuard();
-  useLayoutEffect(guard, [guard, failure]);
+  useGuardOnChange(failure);
 
   useEffect(() => {
     if (outcome?.status === 'cancelled') {

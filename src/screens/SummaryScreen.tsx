@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
 import { JobRow } from '../components/JobRow';
 import { Notice } from '../components/Notice';
@@ -74,7 +74,6 @@ export function SummaryScreen({ navigation }: StackProps<'Summary'>) {
   return (
     <Screen
       title="Summary"
-      ownScrolling
       onBack={navigation.goBack}
       corner={<ActionButton kind="plain" label="Done" onPress={leave} />}
       footer={
@@ -93,16 +92,18 @@ export function SummaryScreen({ navigation }: StackProps<'Summary'>) {
         )
       }
     >
-      <FlatList
-        data={done}
-        keyExtractor={job => job.id}
-        renderItem={({ item }) => (
-          <Row job={item} onPress={() => navigation.navigate('Result', { jobId: item.id })} />
-        )}
-        ListHeaderComponent={<Totals {...summary} />}
-      />
+      <Totals {...summary} />
+      <View role="list">
+        {done.map(job => (
+          <Row
+            key={job.id}
+            job={job}
+            onPress={() => navigation.navigate('Result', { jobId: job.id })}
+          />
+        ))}
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ totals: { gap: 8, paddingHorizontal: 16, paddingBottom: 6 } });
+const styles = StyleSheet.create({ totals: { gap: 8 } });
