@@ -7,22 +7,22 @@ import { until } from '../support/wait';
 const session = browserSession();
 const rows = () => session.app.page.getByRole('listitem');
 
-async function openWith(count, changes) {
+async function openWith(count, changes, inAll = count) {
   const { app, host } = session;
   const jobs = seedJobs(host.data, count, changes);
   await app.page.reload();
   await app.tab('My Files');
-  await app.label(`Videos: ${count}`).waitFor();
+  await app.label(`Videos: ${inAll}`).waitFor();
   return jobs;
 }
 
-test('acceptance 1: a fresh install has the empty message, and 0 B saved', async () => {
+test('acceptance check 1: a fresh install has the empty message, and 0 B saved', async () => {
   const { app } = session;
   await app.tab('My Files');
   await app.text('No files yet — pick a video to start.').waitFor();
   expect(await app.label(/^Total saved/).getAttribute('aria-label')).toBe('Total saved: 0 B');
-  await app.pick(plainClip());
-  await app.heading('Compress');
+  await app.tap('Choose a tool');
+  await app.form(plainClip());
 });
 
 test('rows come newest first, and a tap opens Result, which tells of a larger output', async () => {
@@ -34,7 +34,7 @@ test('rows come newest first, and a tap opens Result, which tells of a larger ou
     '0',
   ]);
   await app.label('Total saved: 0 B').waitFor();
-  await rows().first().click();
+  await app.tap(/Clip 2.*Done/);
   await app.label(/^\+12% larger/).waitFor();
   await app.tap('Back');
   await app.heading('My Files');
@@ -88,11 +88,11 @@ test('settings last, and shape the next job', async () => {
   await app.page.reload();
   await app.compress(plainClip('a.mp4', 1, '1280x720'));
   expect(host.jobs()).toMatchObject([
-    { height: 480, outputName: expect.stringMatching(/^video_/) },
+    { picture: { height: 480 }, outputName: expect.stringMatching(/^video_/) },
   ]);
   await app.tap('Done');
   await app.tab('Settings');
-  await app.text('“To send”').waitFor();
+  await app.text('Save to Gallery uses the album “To send”').waitFor();
 });
 
 test('2,000 jobs are all counted, and only a screenful is drawn', async () => {
@@ -100,10 +100,81 @@ test('2,000 jobs are all counted, and only a screenful is drawn', async () => {
   expect(await rows().count()).toBeLessThan(60);
 });
 
-test('a damaged entry is told of, and the other rows stay', async () => {
+test('a damaged entry is told of, leaves the other rows, and can be discarded', async () => {
   const { app, host } = session;
   writeFileSync(host.path('store', 'job.damaged'), '{"vers');
   await openWith(1);
   await app.text("1 row can't be read").waitFor();
-  expect(await rows().count()).toBe(1);
+  await app.tap('Discard…');
+  await app.tap('Discard');
+  await app.text("1 row can't be read").waitFor({ state: 'detached' });
+  expect([await rows().count(), host.jobs().length]).toEqual([1, 1]);
+});
+
+test('Fit under can be the default preset', async () => {
+  const { app } = session;
+  await app.tab('Settings');
+  await app.tap(/^Fit under.*20 MB/, 'radio');
+  await app.tab('Home');
+  await app.form(plainClip());
+  expect(await app.page.getByRole('radio', { checked: true }).allTextContents()).toEqual([
+    expect.stringMatching(/^Fit under/),
+    expect.stringMatching(/^20 MB/),
+  ]);
+});
+
+test('the prompt says when a file is the only copy', async () => {
+  const { app, host } = session;
+  seedJobs(host.data, 1, { outputName: 'Saved.mp4', savedToGallery: true });
+  seedJobs(host.data, 1, { outputName: 'Unsaved.mp4', savedToGallery: false });
+  await openWith(0, {}, 2);
+  const promptFor = async name => {
+    await app.tap(`Remove ${name}`);
+    const text = await app.page.getByRole('dialog').innerText();
+    await app.tap('Cancel');
+    return text;
+  };
+  expect(await promptFor('Unsaved.mp4')).toContain('This is the only copy');
+  expect(await promptFor('Saved.mp4')).not.toContain('only copy');
+});
+
+test('Videos counts neither cancelled nor failed jobs, and an emptied file is missing', async () => {
+  const { app, host } = session;
+  seedJobs(host.data, 1, { status: 'cancelled' });
+  seedJobs(host.data, 1, { status: 'failed', errorCode: 'NO_STORAGE' });
+  const [{ outputName }] = await openWith(1);
+  expect(await rows().count()).toBe(3);
+  writeFileSync(host.path('outputs', outputName), '');
+  await app.tab('Home');
+  await app.tab('My Files');
+  await app.text('File missing').waitFor();
+});
+
+test('while history cannot be read, Settings does not call it empty', async () => {
+  const { app } = session;
+  await app.page.route('**/api/store', route => route.abort());
+  await app.page.reload();
+  await app.tab('Settings');
+  expect(await app.button(/^Clear history/).innerText()).toContain("History can't be read now");
+});
+
+test('several rows are selected, by a long press too, to be shared, saved or removed', async () => {
+  const { app, host } = session;
+  await openWith(3, { savedToGallery: false });
+  const downloads = [];
+  app.page.on('download', download => downloads.push(download.suggestedFilename()));
+  await app.settled();
+  await rows().first().click({ delay: 900 });
+  await app.tap('Clip 0', 'checkbox');
+  await app.text('2 selected').waitFor();
+  for (const action of ['Share', 'Save']) {
+    await app.tap(action);
+    await until(() => downloads.length === 2);
+    expect(downloads.splice(0)).toEqual(['Clip 2.mp4', 'Clip 0.mp4']);
+  }
+  await app.button('Saved').waitFor();
+  await app.tap('Remove');
+  await app.tap('Delete files too');
+  await app.button('Select').waitFor();
+  expect([await rows().count(), host.list('outputs')]).toEqual([1, ['Clip 1.mp4']]);
 });
