@@ -40,6 +40,7 @@ export function ToolFrame(props: Props) {
   const only = onlyVideo(items);
   const outlook = outlookFor(items, request);
   const count = outlook.plans.length + outlook.stillReading;
+  const forSeveral = `${label}${tool === 'audio' ? ' from' : ''} ${formatCount(count, 'video')}`;
   const plan = only && planFor(only.source, request).plan;
   const changes = plan ? planNotices(tool, only.source, plan) : [];
   return (
@@ -54,7 +55,7 @@ export function ToolFrame(props: Props) {
           <ActionButton
             kind="main"
             icon={TOOL_ICONS[tool]}
-            label={only || count === 0 ? label : `${label} ${formatCount(count, 'video')}`}
+            label={only || count === 0 ? label : forSeveral}
             disabled={count === 0 || unfinished}
             onPress={() => props.onStart(request)}
           />

@@ -1,0 +1,67 @@
+import { linkSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { formatBytes } from '../../src/utils/text/units';
+import { browserSession } from '../support/browserSession';
+import { clip, H264, picture, plainClip } from '../support/clips';
+import { fileOf } from '../support/editFile';
+import { estimate, field, range } from '../support/forms';
+
+const session = browserSession();
+
+const lines = (app, name) => app.page.getByRole('list', { name }).getByRole('listitem');
+
+test('one form has the count, both totals and a line for each video, and names what is left out', async () => {
+  const { app, host } = session;
+  const videos = [plainClip('one.mp4', 1), plainClip('two.mp4', 2)];
+  const silent = clip('silent.mp4', picture(), '-t 1', H264);
+  await app.form([fileOf('<b>notes.mp4', 'text'), videos[0], silent, videos[1]], 'Extract MP3');
+  await app.text('2 left out').waitFor();
+  await app.label(/^Estimated total: .*2 videos/).waitFor();
+  await app
+    .text(`${formatBytes(statSync(videos[0]).size + statSync(videos[1]).size)} now`)
+    .waitFor();
+  expect(await lines(app, 'Left out').allInnerTexts()).toEqual([
+    expect.stringMatching(/^<b>notes\.mp4\s+Can't read this video\./),
+    expect.stringMatching(/^silent\.mp4\s+This video has no audio track\./),
+  ]);
+  await app.tap('128 kbps', 'radio');
+  await lines(app, 'Videos')
+    .filter({ hasText: /one\.mp4.*16 KB$/ })
+    .waitFor();
+  await lines(app, 'Videos')
+    .filter({ hasText: /two\.mp4.*32 KB$/ })
+    .waitFor();
+  expect(await estimate(app)).toContain('48 KB');
+  await app.tap('Extract MP3 from 2 videos');
+  await app.button('Share all').waitFor();
+  expect(host.list('outputs')).toHaveLength(2);
+});
+
+test('a size limit is for each video, and one that cannot fit is named', async () => {
+  const { app } = session;
+  await app.form([plainClip('short.mp4', 1, '320x180'), plainClip('long.mp4', 20, '320x180')]);
+  await app.tap('Fit under', 'radio');
+  await field(app, 'Size in MB').fill('0.05');
+  await lines(app, 'Left out')
+    .filter({ hasText: /long\.mp4.*won't fit in 50 KB/ })
+    .waitFor();
+  await app.button('Compress 1 video').waitFor();
+  await field(app, 'Size in MB').fill('0.001');
+  await app.text('None of these videos can be used').waitFor();
+  expect(await app.button('Compress').isDisabled()).toBe(true);
+});
+
+test('the form for 200 videos can be used while they are still being read', async () => {
+  const { app } = session;
+  const first = plainClip('0.mp4', 1, '160x90');
+  const others = range(1, 200).map(number => join(dirname(first), `${number}.mp4`));
+  others.forEach(path => linkSync(first, path));
+  await app.form([first, ...others], 'Convert');
+  await app.tap('WEBM', 'radio');
+  await lines(app, 'Videos').filter({ hasText: 'WEBM' }).first().waitFor();
+  await app.text(/^Reading \d+ more/).waitFor();
+  expect([
+    await lines(app, 'Videos').count(),
+    await app.button('Convert 200 videos').isDisabled(),
+  ]).toEqual([200, false]);
+});
