@@ -25,7 +25,7 @@ export function CustomControls({ settings, sourceShortSide, onChange }: Props) {
   const [choosing, setChoosing] = useState(false);
   const { targetShortSide, qualityPct } = settings;
   return (
-    <>
+    <View>
       <View>
         <SettingRow
           title="Resolution"
@@ -57,10 +57,7 @@ export function CustomControls({ settings, sourceShortSide, onChange }: Props) {
         )}
       </View>
       <View style={[styles.quality, { borderColor: outlineVariant }]}>
-        <View aria-hidden style={styles.legend}>
-          <Words>Quality</Words>
-          <Words kind="action">{qualityPct}%</Words>
-        </View>
+        <Words aria-hidden>Quality</Words>
         <Slider
           aria-label="Quality"
           aria-valuetext={`${qualityPct}%`}
@@ -75,14 +72,17 @@ export function CustomControls({ settings, sourceShortSide, onChange }: Props) {
           thumbTintColor={primary}
           style={styles.slider}
         />
+        <Words aria-hidden kind="action" style={styles.figure}>
+          {qualityPct}%
+        </Words>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   anchor: { height: 1 },
-  quality: { paddingTop: 10, borderBottomWidth: 1 },
-  legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  slider: { height: TARGET },
+  quality: { flexDirection: 'row', alignItems: 'center', gap: 12, borderBottomWidth: 1 },
+  slider: { flex: 1, height: TARGET },
+  figure: { minWidth: TARGET, textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useRef, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
 
@@ -39,6 +39,8 @@ export function Player(props: Props) {
     onUnplayable,
   } = props;
   const video = useRef<VideoRef>(null);
+  // A browser throws when it is asked to play what it cannot load.
+  const [loaded, setLoaded] = useState(false);
   const source = useMemo(() => ({ uri: url }), [url]);
   const seeking = useRef<{ timer: ReturnType<typeof setTimeout>; nextMs?: number } | null>(null);
   useEffect(() => () => clearTimeout(seeking.current?.timer), []);
@@ -69,16 +71,21 @@ export function Player(props: Props) {
       ref={video}
       source={source}
       controls={controls}
-      paused={paused}
+      paused={paused || !loaded}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
       progressUpdateInterval={100}
       style={StyleSheet.absoluteFill}
       onError={onUnplayable}
-      // A browser plays the sound alone when it lacks the picture's codec.
-      onLoad={({ naturalSize }) =>
-        hasPicture && !naturalSize.width ? onUnplayable() : onReady?.()
-      }
+      onLoad={({ naturalSize }) => {
+        // A browser plays the sound alone when it lacks the picture's codec.
+        if (hasPicture && !naturalSize.width) {
+          onUnplayable();
+        } else {
+          setLoaded(true);
+          onReady?.();
+        }
+      }}
       onSeek={sought}
       onProgress={({ currentTime }) => !seeking.current && onTime?.(currentTime * 1000)}
       onEnd={() => {

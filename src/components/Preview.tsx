@@ -3,6 +3,7 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { Glyph } from './Glyph';
 import { BLACK, CORNER, TARGET, YELLOW } from './theme';
+import { Words } from './Words';
 
 const BUTTONS = {
   play: { label: 'Play', icon: 'play' },
@@ -18,13 +19,16 @@ interface Props {
   /** Null where the player has controls of its own. */
   button: keyof typeof BUTTONS | null;
   onPress(): void;
+  /** Over the picture, where a line of its own would move the controls beneath. */
+  note?: string;
   style: StyleProp<ViewStyle>;
   /** The player, over the stills. */
   children?: ReactNode;
 }
 
 /** The black stage for a video. All of it is the button. */
-export function Preview({ stillUrls, soundOnly, button, onPress, style, children }: Props) {
+export function Preview(props: Props) {
+  const { stillUrls, soundOnly, button, onPress, note, style, children } = props;
   const { label, icon } = BUTTONS[button ?? 'play'];
   return (
     <View testID="preview" style={[styles.stage, style]}>
@@ -40,12 +44,17 @@ export function Preview({ stillUrls, soundOnly, button, onPress, style, children
         />
       ))}
       {children}
+      {note !== undefined && (
+        <Words kind="small" role="note" aria-live="polite" style={styles.note}>
+          {note}
+        </Words>
+      )}
       {button && (
         <TouchableRipple
           role="button"
           aria-label={label}
           onPress={onPress}
-          rippleColor={`${YELLOW}22`}
+          rippleColor="#FFFFFF14"
           style={[styles.fill, styles.corner]}
         >
           <View style={styles.button}>
@@ -70,6 +79,15 @@ const styles = StyleSheet.create({
     borderRadius: CORNER,
   },
   fill: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
+  note: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    padding: 6,
+    color: YELLOW,
+    backgroundColor: BLACK,
+  },
   corner: { alignItems: 'flex-start', justifyContent: 'flex-end' },
   button: {
     width: TARGET,

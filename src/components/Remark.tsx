@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from './Glyph';
 import { SmallAction } from './SmallAction';
-import { TARGET } from './theme';
 import { useTone, Words } from './Words';
 
 export interface RemarkAction {
@@ -16,16 +15,14 @@ interface Props {
   fault?: boolean;
   /** The way out, beside the words. */
   action?: RemarkAction;
-  /** Keeps a button's height without one, where it comes and goes. */
-  steady?: boolean;
 }
 
 /** A notice that is lean enough for a form's footer. */
-export function Remark({ text, icon = 'information-outline', fault, action, steady }: Props) {
+export function Remark({ text, icon = 'information-outline', fault, action }: Props) {
   const tone = fault ? 'fault' : 'ink';
   const colour = useTone(tone);
   return (
-    <View style={[styles.row, steady && styles.steady]}>
+    <View style={styles.row}>
       <Glyph name={fault ? 'alert' : icon} colour={colour} size={20} />
       <Words
         kind="small"
@@ -43,7 +40,6 @@ export function Remark({ text, icon = 'information-outline', fault, action, stea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  steady: { minHeight: TARGET, alignContent: 'center' },
   words: { flexGrow: 1, flexBasis: 100 },
   strong: { fontWeight: '700' },
 });

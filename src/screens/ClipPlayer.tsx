@@ -18,6 +18,8 @@ interface Props {
   picture: Size | null;
   /** An output's thumbnail. A source's poster is read from it. */
   posterUrl?: string;
+  /** Gives up room to the controls under it. */
+  compact?: boolean;
   /** What is said about the clip: beside a picture that leaves room, and else under it. */
   children?: ReactNode;
 }
@@ -26,7 +28,7 @@ interface Props {
 const TALL_SCREEN = 800;
 const SOUND_HEIGHT = 120;
 
-function ForOneFile({ url, picture, posterUrl, children, ...first }: Props) {
+function ForOneFile({ url, picture, posterUrl, compact, children, ...first }: Props) {
   // A source's facts grow as keyframes are read, which is no reason to read its poster again.
   const [clip] = useState(first.clip);
   const playback = usePlayback(clip, url);
@@ -40,10 +42,10 @@ function ForOneFile({ url, picture, posterUrl, children, ...first }: Props) {
   const { width, height } = useWindowDimensions();
   const shape = picture ? clamp(picture.width / picture.height, 0.56, 16 / 9) : 16 / 9;
   const started = playback.playing && playback.url !== null;
-  const small = !picture || shape < 1.2 || height < TALL_SCREEN;
+  const small = compact || !picture || shape < 1.2 || height < TALL_SCREEN;
   const beside = small && !started && Boolean(children);
   const fullHeight = Math.min((width - 32) / shape, height * (started ? 0.5 : 0.3));
-  const besideHeight = Math.min(clamp(height * 0.3, 180, 260), 168 / shape);
+  const besideHeight = Math.min(clamp(height * (compact ? 0.22 : 0.3), 140, 260), 168 / shape);
   return (
     <View style={styles.stack}>
       <View style={beside ? styles.row : styles.stack}>
@@ -70,7 +72,7 @@ function ForOneFile({ url, picture, posterUrl, children, ...first }: Props) {
         </Preview>
         {children ? <View style={beside && styles.rest}>{children}</View> : null}
       </View>
-      {playback.remark && <Remark {...playback.remark} />}
+      {playback.note !== undefined && <Remark text={playback.note} fault={playback.failed} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { asFailure } from '../utils/media/failure';
 import { PREVIEW_MS } from '../utils/media/job/preview';
 import { failureMessage } from '../utils/text/messages';
 
-const MAKING = "This device can't play this format. Making a small preview…";
+const MAKING = 'Making a small preview copy…';
 const COPY = `A small preview copy, up to ${PREVIEW_MS / 1000} s. This device can't play the format itself.`;
 const NOT_EVEN_A_COPY = "This device can't play this video, nor a preview of it.";
 
@@ -53,7 +53,9 @@ export function usePlayback(clip: Clip, fileUrl: string) {
     /** Where in the clip a copy starts. Null for the file itself. */
     copyFromMs,
     playable,
-    remark: fault ? { text: fault, fault: true } : copying && { text: copyUrl ? COPY : MAKING },
+    /** What to say of a copy, or of why nothing plays. */
+    note: fault ?? (copying ? (copyUrl ? COPY : MAKING) : undefined),
+    failed: fault !== null,
     play(atMs: number) {
       setFault(null);
       setFromMs(atMs);

@@ -208,12 +208,13 @@ test('a clip that fades in has no black poster, and a very short one has a lengt
   const brightness = await app.page
     .getByTestId('preview')
     .locator('img')
-    .evaluate(async poster => {
-      await poster.decode();
-      const canvas = new window.OffscreenCanvas(1, 1).getContext('2d');
-      canvas.drawImage(poster, 0, 0, 1, 1);
-      return canvas.getImageData(0, 0, 1, 1).data[1];
-    });
+    .evaluate(poster =>
+      poster.decode().then(() => {
+        const canvas = new window.OffscreenCanvas(1, 1).getContext('2d');
+        canvas.drawImage(poster, 0, 0, 1, 1);
+        return canvas.getImageData(0, 0, 1, 1).data[1];
+      }),
+    );
   expect(brightness).toBeGreaterThan(100);
   await app.tap('Back');
   await app.form(plainClip('blink.mp4', 0.4));

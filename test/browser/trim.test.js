@@ -143,7 +143,11 @@ test('fields take what people type, and anything else gets a message and changes
 
 describe.each([
   ['that the player plays', () => ten, false],
-  ['that the player cannot play', () => numberedClip('ten.avi', 10, '-c:v mpeg4 -q:v 3'), true],
+  [
+    'that the player cannot play',
+    () => numberedClip('ten.avi', 10, '-c:v mpeg4 -q:v 3 -c:a pcm_s16le'),
+    true,
+  ],
 ])('with a source %s', (_, source, needsCopy) => {
   test('the filmstrip fills, the preview follows a held handle, and Play loops the selection', async () => {
     const app = await open(source());

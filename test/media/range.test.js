@@ -12,6 +12,7 @@ import {
   stepped,
   viewFor,
 } from '../../src/utils/media/tools/range';
+import { describeInstantStart, formatSpanLength } from '../../src/utils/text/spans';
 import { formatTime, parseTime } from '../../src/utils/text/time';
 
 const HOUR = 3_600_000;
@@ -146,10 +147,22 @@ test('a start settles only on a keyframe that is very near, and leaves enough to
   expect(settled(span(2900, 9000), keyframes, 60_000)).toEqual(span(2900, 9000));
   expect(settled(span(2000, 9000), keyframes, 0)).toEqual(span(2000, 9000));
   expect(fromNearestKeyframe(span(3900, 4400), keyframes)).toEqual(span(2002, 4400));
+  expect(fromNearestKeyframe(span(60_000, 70_000), keyframes)).toBeNull();
 });
 
 test('ten seconds of an hour take up over a third of the filmstrip', () => {
   const view = viewFor(span(1_800_000, 1_810_000), fullSpan(HOUR), HOUR);
   expect(lengthMs(view)).toBe(25_000);
   expect(viewFor(fullSpan(HOUR), view, HOUR)).toEqual(fullSpan(HOUR));
+});
+
+test('rounding to tenths hides neither a span that is too short nor where an instant start lies', () => {
+  expect([467, 500, 10_020, 75_500].map(formatSpanLength)).toEqual([
+    '0.4 s',
+    '0.5 s',
+    '10.0 s',
+    '01:15.5',
+  ]);
+  expect(describeInstantStart(3300, 4004)).toBe('Instant from 00:04.0');
+  expect(describeInstantStart(3300, 3337)).toBe('Instant 0.04 s later');
 });

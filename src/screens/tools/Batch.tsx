@@ -19,8 +19,11 @@ export function BatchTotal({ items, outlook }: { items: readonly Item[]; outlook
   return (
     <View accessible>
       <View style={styles.row}>
-        <Words kind="figure">{formatCount(items.length - leftOut, 'video')}</Words>
-        <Words kind="action">{formatBytes(beforeBytes)} now</Words>
+        <Words kind="figure">
+          {leftOut > 0 && `${items.length - leftOut} of `}
+          {formatCount(items.length, 'video')}
+        </Words>
+        {beforeBytes > 0 && <Words kind="action">{formatBytes(beforeBytes)} now</Words>}
       </View>
       {stillReading > 0 && (
         <Words kind="small" tone="muted">
@@ -49,7 +52,7 @@ function lineFor(item: Item, request: ToolRequest): VideoLineProps {
   }
   const instant = request.tool === 'convert' && plan.video?.mayCopy ? ' · instant' : '';
   const text = [
-    `${formatBytes(item.source.sizeBytes)} → ${describePlan(request.tool, plan)}${instant}`,
+    `${describePlan(request.tool, plan)}${instant} · now ${formatBytes(item.source.sizeBytes)}`,
     ...planNotices(request.tool, item.source, plan).map(notice => notice.text),
   ].join('\n');
   return { name, text, estimate: formatBytes(estimatedBytes(plan)) };

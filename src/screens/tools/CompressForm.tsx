@@ -21,7 +21,6 @@ export function CompressForm({ frame, earlier }: FormProps<'compress'>) {
   const [settings, change] = useSettings(earlier ?? { ...settingsFor(defaultPreset), limitBytes });
   const [choosingPart, setChoosingPart] = useState(false);
   const [limitUsable, setLimitUsable] = useState(true);
-  const [revealed, setRevealed] = useState(false);
   const { items } = frame;
   const { preset, span, mute } = settings;
   const request = { tool: 'compress', settings } as const;
@@ -31,7 +30,6 @@ export function CompressForm({ frame, earlier }: FormProps<'compress'>) {
     if (chosen !== preset) {
       change({ preset: chosen });
       setLimitUsable(true);
-      setRevealed(chosen === 'fit' || chosen === 'custom');
     }
   }
 
@@ -86,17 +84,10 @@ export function CompressForm({ frame, earlier }: FormProps<'compress'>) {
       request={request}
       onTrack={track => change({ track })}
       unfinished={!limitUsable}
-      followEnd={revealed}
+      preview={preset === 'fit' || preset === 'custom' ? 'compact' : 'full'}
       waysOut={{ onFit: () => choose('fit'), onShorten: preset === 'fit' ? shorten : undefined }}
       rows={
         <View>
-          {preset === 'custom' && (
-            <CustomControls
-              settings={settings}
-              sourceShortSide={Math.max(...sides)}
-              onChange={change}
-            />
-          )}
           <MuteRow items={items} mute={mute} onChange={muted => change({ mute: muted })} />
           {only && <PartRow span={span} onPress={() => shorten(null)} />}
         </View>
@@ -113,6 +104,13 @@ export function CompressForm({ frame, earlier }: FormProps<'compress'>) {
         chosen={preset}
         onChoose={choose}
       />
+      {preset === 'custom' && (
+        <CustomControls
+          settings={settings}
+          sourceShortSide={Math.max(...sides)}
+          onChange={change}
+        />
+      )}
       {preset === 'fit' && (
         <LimitControls
           initialBytes={settings.limitBytes}

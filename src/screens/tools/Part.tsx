@@ -4,7 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Screen } from '../../components/Screen';
 import { SettingRow } from '../../components/SettingRow';
 import type { ReadyItem } from '../../store/draft';
-import { lengthMs, type Span } from '../../utils/media/plan/span';
+import { lengthMs, spanFault, type Span } from '../../utils/media/plan/span';
 import type { ToolRequest } from '../../utils/media/tools/catalogue';
 import { fullSpan, isSameSpan } from '../../utils/media/tools/range';
 import { formatSpanLength } from '../../utils/text/spans';
@@ -37,7 +37,9 @@ interface Props {
 export function PartStep({ item, request, onChange, onClose }: Props) {
   // The system's Back leads to the form too, and not past it.
   usePreventRemove(true, onClose);
-  const whole = fullSpan(item.source.durationMs);
+  const { durationMs } = item.source;
+  const whole = fullSpan(durationMs);
+  const span = request.settings.span ?? whole;
   return (
     <Screen
       title="Choose a part"
@@ -45,14 +47,19 @@ export function PartStep({ item, request, onChange, onClose }: Props) {
       footer={
         <>
           <Forecast items={[item]} request={request} />
-          <ActionButton kind="main" label="Use this part" onPress={onClose} />
+          <ActionButton
+            kind="main"
+            label="Use this part"
+            disabled={spanFault(span, durationMs) !== null}
+            onPress={onClose}
+          />
         </>
       }
     >
       <SpanEditor
         item={item}
-        span={request.settings.span ?? whole}
-        onChange={span => onChange(isSameSpan(span, whole) ? null : span)}
+        span={span}
+        onChange={next => onChange(isSameSpan(next, whole) ? null : next)}
       />
     </Screen>
   );

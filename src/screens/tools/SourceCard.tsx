@@ -17,10 +17,11 @@ export function SourceFacts({ item: { name, source } }: { item: ReadyItem }) {
   );
 }
 
-export function SourceCard({ item }: { item: ReadyItem }) {
+export function SourceCard({ item, compact }: { item: ReadyItem; compact: boolean }) {
   return (
     <ClipPlayer
       clip={item}
+      compact={compact}
       url={item.video.previewUrl}
       picture={item.source.video?.picture ?? null}
     >

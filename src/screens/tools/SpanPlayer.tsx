@@ -1,8 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Player, type PlayerHandle } from '../../components/Player';
 import { Preview } from '../../components/Preview';
-import { Remark } from '../../components/Remark';
 import type { ReadyItem } from '../../store/draft';
 import type { Span } from '../../utils/media/plan/span';
 import { clamp } from '../../utils/media/tools/range';
@@ -108,34 +107,30 @@ export function SpanPlayer({ ref, clip, span, onTime }: Props) {
     Math.max(140, height * (shape < 1 ? 0.3 : 0.24)),
   );
   return (
-    <View style={styles.stack}>
-      <Preview
-        stillUrls={ready ? [] : stills.urls}
-        soundOnly={!picture}
-        button={playing ? (ready ? 'pause' : 'wait') : 'play'}
-        onPress={playing ? playback.stop : play}
-        style={{ height: stageHeight }}
-      >
-        {url !== null && (
-          <Player
-            key={url}
-            ref={player}
-            url={url}
-            hasPicture={picture !== undefined}
-            paused={!playing}
-            onReady={() => {
-              setReadyUrl(url);
-              seek(playable ? nowMs.current : offsetMs);
-            }}
-            onTime={ms => (told.current = playing ? { ms: ms + offsetMs, at: Date.now() } : null)}
-            onEnd={() => playing && seek(span.startMs)}
-            onUnplayable={playback.onUnplayable}
-          />
-        )}
-      </Preview>
-      {playback.remark && <Remark {...playback.remark} />}
-    </View>
+    <Preview
+      stillUrls={ready ? [] : stills.urls}
+      soundOnly={!picture}
+      note={playback.note}
+      button={playing ? (ready ? 'pause' : 'wait') : 'play'}
+      onPress={playing ? playback.stop : play}
+      style={{ height: stageHeight }}
+    >
+      {url !== null && (
+        <Player
+          key={url}
+          ref={player}
+          url={url}
+          hasPicture={picture !== undefined}
+          paused={!playing}
+          onReady={() => {
+            setReadyUrl(url);
+            seek(playable ? nowMs.current : offsetMs);
+          }}
+          onTime={ms => (told.current = playing ? { ms: ms + offsetMs, at: Date.now() } : null)}
+          onEnd={() => playing && seek(span.startMs)}
+          onUnplayable={playback.onUnplayable}
+        />
+      )}
+    </Preview>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: 8 } });

@@ -24,17 +24,15 @@ interface Props extends Frame {
   /** In the footer, over the estimate. */
   remark?: ReactNode;
   waysOut?: WaysOut;
-  /** `children` show the video themselves. */
-  ownPreview?: boolean;
+  /** `none` where `children` show the video themselves, and `compact` where they need the room. */
+  preview?: 'full' | 'compact' | 'none';
   /** A field holds what cannot be used, and says so itself. */
   unfinished?: boolean;
-  /** Scrolls to controls that have just appeared. */
-  followEnd?: boolean;
 }
 
 /** What the form of every tool has, for one video or for several. */
 export function ToolFrame(props: Props) {
-  const { items, request, children, rows, remark, waysOut, ownPreview, unfinished } = props;
+  const { items, request, children, rows, remark, waysOut, preview, unfinished } = props;
   const { tool } = request;
   const { label } = TOOL_WORDS[tool];
   const only = onlyVideo(items);
@@ -47,7 +45,7 @@ export function ToolFrame(props: Props) {
     <Screen
       title={label}
       onBack={props.onBack}
-      followEnd={props.followEnd && only !== null}
+
       footer={
         <>
           {remark}
@@ -63,7 +61,7 @@ export function ToolFrame(props: Props) {
       }
     >
       {only ? (
-        !ownPreview && <SourceCard item={only} />
+        preview !== 'none' && <SourceCard item={only} compact={preview === 'compact'} />
       ) : (
         <BatchTotal items={items} outlook={outlook} />
       )}

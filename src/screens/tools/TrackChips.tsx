@@ -16,7 +16,7 @@ interface Props {
 }
 
 const describe = ({ language, channels }: AudioTrack) =>
-  `${language.toUpperCase()} ${['mono', 'stereo'][channels - 1] ?? 'surround'}`.trim();
+  `${['Mono', 'Stereo'][channels - 1] ?? 'Surround'}${language && ` · ${language.toUpperCase()}`}`;
 
 /** The choice of sound, where a video has more than one track. */
 export function TrackChips({ items, request: { settings }, notice, onChoose }: Props) {

@@ -7,7 +7,7 @@ import type { Span } from '../../utils/media/plan/span';
 import { fromNearestKeyframe, fullSpan, settled } from '../../utils/media/tools/range';
 import { trimContainer, type TrimSettings } from '../../utils/media/tools/trim';
 import { INSTANT } from '../../utils/text/plans';
-import { formatTime } from '../../utils/text/time';
+import { describeInstantStart } from '../../utils/text/spans';
 import { FormatChips } from './FormatChips';
 import { useSettings, type FormProps } from './formProps';
 import { ROUTE_ICONS } from './icons';
@@ -61,7 +61,7 @@ function TrimOne({ frame, earlier, item }: FormProps<'trim'> & { item: ReadyItem
         action:
           known && nearest && copies(nearest)
             ? {
-                label: `Instant from ${formatTime(nearest.startMs)}`,
+                label: describeInstantStart(span.startMs, nearest.startMs),
                 onPress: () => setSpan(nearest),
               }
             : undefined,
@@ -69,10 +69,10 @@ function TrimOne({ frame, earlier, item }: FormProps<'trim'> & { item: ReadyItem
   return (
     <ToolFrame
       {...frame}
-      ownPreview
+      preview="none"
       request={requestFor(span)}
       onTrack={track => change({ track })}
-      remark={copies(span) !== undefined && <Remark steady {...route} />}
+      remark={copies(span) !== undefined && <Remark {...route} />}
       rows={<SourceFacts item={item} />}
     >
       <SpanEditor item={item} span={span} onChange={setSpan} />

@@ -10,6 +10,8 @@ export const QUICK_MS = 15_000;
 export const CLOSEST_VIEW_MS = 10_000;
 /** However far out the zoom is, a start settles no further away than this. */
 const MAX_SETTLE_MS = 500;
+/** A keyframe further away than this would start another clip than the one that was chosen. */
+const MAX_OFFER_MS = 10_000;
 
 export const clamp = (value: number, min: number, max: number): number =>
   Math.max(min, Math.min(max, value));
@@ -87,7 +89,7 @@ export function setAt(span: Span, edge: Edge, ms: number, durationMs: number): S
 export function fromNearestKeyframe(span: Span, keyframesMs: readonly number[]): Span | null {
   const away = (ms: number) => Math.abs(ms - span.startMs);
   const [startMs] = keyframesMs
-    .filter(ms => span.endMs - ms >= MIN_SPAN_MS)
+    .filter(ms => span.endMs - ms >= MIN_SPAN_MS && away(ms) <= MAX_OFFER_MS)
     .sort((a, b) => away(a) - away(b));
   return startMs === undefined ? null : { startMs, endMs: span.endMs };
 }
