@@ -95,7 +95,10 @@ export function SpanPlayer({ ref, clip, span, onTime }: Props) {
   function play() {
     const inside = nowMs.current >= span.startMs && nowMs.current < span.endMs - COAST_MS;
     // A copy holds nothing before its own start, and has to loop from the span's.
-    seek(inside && playable ? nowMs.current : span.startMs);
+    if (!inside || !playable) {
+      seek(span.startMs);
+    }
+    told.current = null;
     playback.play(span.startMs);
   }
 
