@@ -28,8 +28,7 @@ interface Props extends ScrollerProps {
 
 /** The frame of every screen. It keeps all clear of the system's bars and of the keyboard. */
 export function Screen(props: Props) {
-  const { title, onBack, corner, footer, aboveTabs, ownScrolling, followEnd, news, children } =
-    props;
+  const { title, onBack, corner, footer, aboveTabs, ownScrolling, news, children } = props;
   const { background, onSurface } = useColours();
   const sideways = useSideways();
   const [short, setShort] = useState(false);
@@ -57,7 +56,7 @@ export function Screen(props: Props) {
             {ownScrolling ? (
               children
             ) : (
-              <Scroller followEnd={followEnd} news={news}>
+              <Scroller news={news}>
                 {children}
                 {footerScrolls && <View style={styles.stack}>{footer}</View>}
               </Scroller>

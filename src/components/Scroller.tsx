@@ -14,15 +14,13 @@ type Field = ComponentRef<typeof TextInput>;
 const isField = (target: unknown): target is Field => 'isFocused' in Object(target);
 
 export interface ScrollerProps {
-  /** Scrolls to the end when the content grows, to show controls that have just appeared. */
-  followEnd?: boolean;
   /** What is told at the top of the content. Each new one scrolls there. */
   news?: object | boolean;
   children?: ReactNode;
 }
 
 /** A screen's content. It marks where there is more, and keeps the field being typed in in view. */
-export function Scroller({ followEnd, news, children }: ScrollerProps) {
+export function Scroller({ news, children }: ScrollerProps) {
   const { inverseSurface, inverseOnSurface } = useColours();
   const frame = useRef<ComponentRef<typeof View>>(null);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -73,12 +71,7 @@ export function Scroller({ followEnd, news, children }: ScrollerProps) {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y })}
-        onContentSizeChange={(_, whole) => {
-          note({ whole });
-          if (followEnd) {
-            scroller.current?.scrollToEnd();
-          }
-        }}
+        onContentSizeChange={(_, whole) => note({ whole })}
         style={styles.fill}
         contentContainerStyle={styles.content}
       >
