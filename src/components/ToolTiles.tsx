@@ -15,7 +15,7 @@ const PROMISES: Record<Tool, string> = {
   trim: 'Cut it down to the good part',
 };
 
-const MARK = { least: 24, most: 80, margin: 12 };
+const MARK = { least: 24, most: 104, shareOfRoom: 0.72 };
 /** From this size of text up, two tiles to a line would break their words. */
 const LARGE_TEXT = 1.5;
 
@@ -34,7 +34,7 @@ function Tile({ tool, captions, disabled, onChoose }: Props & { tool: Tool }) {
   const fill = leads ? YELLOW : undefined;
   const { label } = TOOL_WORDS[tool];
   const caption = captions?.[tool] ?? PROMISES[tool];
-  const size = Math.max(MARK.least, Math.min(MARK.most, room - MARK.margin));
+  const size = Math.max(MARK.least, Math.min(MARK.most, room * MARK.shareOfRoom));
   return (
     <TouchableRipple
       role="button"

@@ -87,7 +87,7 @@ describe('Compare', () => {
   const counting = () =>
     clip(
       'Counting.mp4',
-      `-f lavfi -i color=size=320x180:rate=10,geq=lum='20+10*mod(N\\,20)':cb=128:cr=128`,
+      `-f lavfi -i color=size=320x180:rate=12,geq=lum='20+10*mod(N\\,20)':cb=128:cr=128`,
       tone(),
       '-t 4',
       H264,
@@ -96,7 +96,7 @@ describe('Compare', () => {
   async function open() {
     const { app } = await session.open(undefined, { hasTouch: true });
     await app.form(counting(), 'Trim');
-    await app.page.getByRole('textbox', { name: /^Start/ }).fill('1.25');
+    await app.page.getByRole('textbox', { name: /^Start/ }).fill('1.3');
     await app.page.keyboard.press('Enter');
     await app.tap('Trim');
     await app.tap('Compare');
@@ -126,12 +126,12 @@ describe('Compare', () => {
     const { app, panes } = await open();
     const slider = app.page.getByRole('slider', { name: 'Moment' });
     const seen = [await framesIn(panes)];
-    for (const x of [1, 100, (await slider.boundingBox()).width - 1]) {
+    for (const x of [1, 60, 100, 210, (await slider.boundingBox()).width - 1]) {
       await slider.click({ position: { x, y: 24 } });
       seen.push(await framesIn(panes));
     }
     expect(seen.map(([before]) => before)).toEqual(seen.map(([, after]) => after));
-    expect(new Set(seen.flat()).size).toBe(4);
+    expect(new Set(seen.flat()).size).toBeGreaterThan(4);
   });
 
   test('zooms both as one, by its buttons, a double tap and a pinch, and pans', async () => {
