@@ -30,7 +30,7 @@ export function ActionButton({ label, onPress, kind = 'outlined', icon, disabled
       rippleColor={`${colour}33`}
       style={[
         styles.button,
-        kind !== 'plain' && styles.framed,
+        kind === 'plain' ? styles.plain : styles.framed,
         { backgroundColor: fill, borderColor: fill ?? colour },
       ]}
     >
@@ -47,14 +47,14 @@ export function ActionButton({ label, onPress, kind = 'outlined', icon, disabled
 
 const styles = StyleSheet.create({
   button: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', borderRadius: CORNER },
+  plain: { paddingHorizontal: 4 },
   framed: { minHeight: 54, borderWidth: RULE },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
+    padding: 8,
   },
   label: { textAlign: 'center' },
 });

@@ -154,6 +154,8 @@ describe.each([...Object.entries(PHONES), ['320x568', NARROW]])('at %s', (_, dev
     );
     release();
     await check('Result', app.label(/smaller, from/), app.button(/^(Share|Save to Gallery)$/));
+    await app.tap('Save to Gallery');
+    await check('Result', app.button('Saved to Gallery'), app.button('Share'));
     await app.tap('Compare');
     await check('Compare', app.label(/^Before/), app.label(/^After/), app.label('Moment'));
     await app.tap('Back');
