@@ -47,7 +47,7 @@ async function boot(os) {
 
 let source;
 let jobs = 0;
-beforeAll(() => (source = noisy('640x360', '4M')));
+beforeAll(() => (source = noisy('384x216', '2M')));
 
 async function run({ file = source, request = COMPRESS, uri = grants.give(file) } = {}) {
   const { signal } = new AbortController();
@@ -101,7 +101,7 @@ describe("Android's H.264 encoder", () => {
     ['with no frames', { more: ['-bsf:v', 'noise=drop=1'] }],
     ['without its first keyframe', { more: ['-bsf:v', 'noise=drop=eq(n\\,0)'] }],
     ['with half the frames', { more: ['-frames:v', '75'] }],
-    ['at another size', { more: ['-s', '640x368'] }],
+    ['at another size', { more: ['-s', '384x224'] }],
     ['without the sound', { more: ['-bsf:a', 'noise=drop=1'] }],
     ['with a black first second', { filter: "drawbox=c=black:t=fill:enable='lt(t,1)'" }],
     ['with a sheared picture', { filter: 'shear=shx=1' }],
@@ -121,7 +121,7 @@ describe("Android's H.264 encoder", () => {
   });
 
   test('that overshoots whatever it is told gives way', async () => {
-    withHardware(args => played(args, { overshoot: 4e6 / valueOf(args, '-b:v') }));
+    withHardware(args => played(args, { overshoot: 2e6 / valueOf(args, '-b:v') }));
     const { sizeBytes, plan, video } = await run();
     expect(video.tags.encoder).toContain('libopenh264');
     expect(sizeBytes).toBeLessThanOrEqual(estimatedBytes(plan) * 1.1);
@@ -155,11 +155,11 @@ describe("Android's decoders", () => {
   beforeEach(() => boot('android'));
 
   test.each([
-    ['H.264', () => above1080p(H264), 'h264_mediacodec'],
-    ['HEVC', () => above1080p(X265), 'hevc_mediacodec'],
-    ['HEVC of ten bits', () => above1080p(X265, '-pix_fmt yuv420p10le'), null],
-    ['H.264 at 1080p', () => plainClip('a.mp4', 1, '1920x1080'), null],
-  ])('%s is first tried with the decoder %s', async (_, make, decoder) => {
+    ['H.264', 'h264_mediacodec', () => above1080p(H264)],
+    ['HEVC', 'hevc_mediacodec', () => above1080p(X265)],
+    ['HEVC of ten bits', null, () => above1080p(X265, '-pix_fmt yuv420p10le')],
+    ['H.264 at 1080p', null, () => plainClip('a.mp4', 1, '1920x1080')],
+  ])('%s is first tried with the decoder %s', async (_, decoder, make) => {
     withHardware();
     await run({ file: make() });
     expect(encodes().map(({ args }) => decoderOf(args))[0]).toBe(decoder);
