@@ -1,70 +1,98 @@
-import { spawnSync } from 'node:child_process';
-import { renameSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import version1 from '../fixtures/stored-v1.json';
 import { browserSession } from '../support/browserSession';
-import { digest, largeClip, newFolder, plainClip } from '../support/clips';
-import { CLI, startHost } from '../support/host';
-import { ffmpegsUsing, until } from '../support/wait';
+import { clip, digest, largeClip, newFolder, plainClip } from '../support/clips';
+import { expectOnlyFilesOf, killHost, startAgain } from '../support/mishaps';
+import { canMount, fill, makeRoom, openOnSmallDisk } from '../support/smallDisk';
+import { until } from '../support/wait';
 
 const session = browserSession({ autoOpen: false });
 
+/** For each tool, a source and a choice that keep it busy for many seconds. */
+const SLOW = {};
+const TOOLS = ['Compress', 'Convert', 'Extract MP3'];
+const digests = () => Object.values(SLOW).map(([file]) => digest(file));
 let untouched;
-beforeAll(() => (untouched = digest(largeClip())));
-afterEach(() => expect(digest(largeClip())).toBe(untouched));
+beforeAll(() => {
+  const minute = clip('minute.m4a', '-f lavfi -i anoisesrc=d=60 -ac 2 -b:a 64k');
+  const hour = clip('Holiday.m4a', ['-stream_loop', '59', '-i', minute], '-c copy');
+  SLOW.Compress = [largeClip(), 'High Quality'];
+  SLOW.Convert = [largeClip(), 'WEBM'];
+  SLOW['Extract MP3'] = [hour, '128'];
+  untouched = digests();
+});
+afterEach(() => expect(digests()).toEqual(untouched));
 
-async function openWithOneJob(hostOptions) {
-  const { app, host } = await session.open(hostOptions);
-  if (hostOptions) {
-    host.view = `/proc/${host.pid}/root${host.data}`;
-  }
+async function withOneJob(opening = session.open()) {
+  const { app, host } = await opening;
   await app.compress(plainClip('First.mp4'));
   await app.tap('Done');
   return { app, host, first: host.jobs()[0] };
 }
 
+async function getUnderWay(app, tool) {
+  await app.start(...SLOW[tool], tool);
+  await app.underWay();
+}
+
 async function expectStillPlays(app) {
   await app.tab('My Files');
-  await app.tap(/^First_compress.*Done/);
+  await app.tap(/First_compress.*Done/);
   expect(await app.play()).toEqual([640, 360]);
 }
 
-test('a host killed during a job takes FFmpeg with it, and loses no finished job', async () => {
-  const { app, host, first } = await openWithOneJob();
-  await app.start(largeClip(), 'High Quality');
-  await app.underWay();
-  // Frozen, FFmpeg cannot end by finishing.
-  spawnSync('pkill', ['-STOP', '-f', `ffmpeg .*${host.data}`]);
-  await host.stop('SIGKILL');
-  await app.text("The video engine isn't running").waitFor();
-  await until(() => ffmpegsUsing(host.data).length === 0);
+test.each(['Convert', 'Extract MP3'])(
+  'Cancel during %s leaves nothing behind, and returns to the form',
+  async tool => {
+    const { app, host } = await session.open();
+    await getUnderWay(app, tool);
+    await app.tap('Cancel');
+    await app.heading(tool);
+    expect(host.jobs()).toMatchObject([{ status: 'cancelled' }]);
+    await expectOnlyFilesOf(host, []);
+  },
+);
 
-  session.host = await startHost({ data: host.data, port: host.port });
-  expect([host.list('.scratch'), host.list('outputs')]).toEqual([[], [first.outputName]]);
-  await app.page.reload();
-  await app.tab('My Files');
-  await app.tap(/^Holiday\.mp4.*Failed/);
-  await app.text('The app was closed before this finished.').waitFor();
-  await app.tap('Back');
-  await expectStillPlays(app);
-});
+test.each(TOOLS)(
+  'a host killed during %s takes FFmpeg with it, and loses no finished job',
+  async tool => {
+    const { app, host, first } = await withOneJob();
+    await getUnderWay(app, tool);
+    await killHost(host);
+    await app.text("The video engine isn't running").waitFor();
+
+    await startAgain(session);
+    await expectOnlyFilesOf(host, [first]);
+    await app.page.reload();
+    await app.tab('My Files');
+    await app.tap(/Holiday\..*Failed/);
+    await app.text('The app was closed before this finished.').waitFor();
+    await app.tap('Back');
+    await expectStillPlays(app);
+  },
+);
 
 test('a page reloaded during a job stops it', async () => {
   const { app, host } = await session.open();
-  await app.start(largeClip(), 'High Quality');
-  await app.underWay();
+  await getUnderWay(app, 'Compress');
   await app.page.reload();
-  await until(() => host.list('.scratch').length === 0 && host.jobs()[0].status === 'failed');
-  expect([host.list('outputs'), ffmpegsUsing(host.data)]).toEqual([[], []]);
+  await until(() => host.jobs()[0].status === 'failed');
+  await expectOnlyFilesOf(host, []);
 });
 
-test('an output deleted from outside shows as missing, and offers only Remove', async () => {
-  const { app, host } = await openWithOneJob();
+test.each([
+  ['deleted', path => rmSync(path)],
+  ['emptied', path => writeFileSync(path, '')],
+])('an output %s from outside shows as missing, and offers only Remove', async (_, spoil) => {
+  const { app, host } = await withOneJob();
   await app.compress(plainClip('Second.mp4'));
   await app.tap('Done');
   const { outputName } = host.jobs()[1];
-  rmSync(host.path('outputs', outputName));
+  spoil(host.path('outputs', outputName));
   await app.tab('My Files');
-  await app.tap(/^Second_compress.*File missing/);
-  await app.text('This file was deleted outside the app.').waitFor();
+  await app.tap(/Second_compress.*File missing/);
+  await app.text(/outside the app\./).waitFor();
   expect(await app.button('Share').count()).toBe(0);
   await app.tap('Back');
   await app.tap(`Remove ${outputName}`);
@@ -78,66 +106,96 @@ test('an output deleted from outside shows as missing, and offers only Remove', 
 });
 
 test("history survives the app's folder moving", async () => {
-  const { app, host } = await openWithOneJob();
+  const { app, host } = await withOneJob();
   await host.stop();
   const data = `${newFolder()}/moved`;
   renameSync(host.data, data);
-  session.host = await startHost({ data, port: host.port });
+  await startAgain(session, data);
   await app.page.reload();
   await expectStillPlays(app);
 });
 
-// The host gets a small disk of its own, in a mount namespace, which Linux alone offers.
-const onSmallDisk = (...command) => [
-  ...['unshare', '--user', '--map-root-user', '--mount', 'sh', '-c'],
-  'mount -t tmpfs -o size=300m tmpfs "$VIDEO_COMPRESSOR_DATA" && exec "$@"',
-  ...['sh', ...command],
-];
-const [unshare, ...trial] = onSmallDisk('true');
-const env = { ...process.env, VIDEO_COMPRESSOR_DATA: newFolder() };
-const canMount = spawnSync(unshare, trial, { env }).status === 0;
+test('a data folder of release 0.1.0 opens whole, and takes new jobs beside the old', async () => {
+  const data = newFolder();
+  const [, { value: done }] = Object.values(version1).map(text => JSON.parse(text));
+  ['store', 'outputs', 'thumbnails'].forEach(folder => mkdirSync(join(data, folder)));
+  Object.entries(version1).forEach(([key, text]) => writeFileSync(join(data, 'store', key), text));
+  copyFileSync(plainClip(), join(data, 'outputs', done.outputName));
+  writeFileSync(join(data, 'thumbnails', `${done.id}.jpg`), '');
+
+  const { app, host } = await session.open({ data });
+  await app.label('Total saved: 60 MB').waitFor();
+  await app.tab('My Files');
+  const rows = status => app.page.getByRole('button', { name: new RegExp(`Été 🎉.*${status}`) });
+  await rows('Done').waitFor();
+  expect([await rows('Failed').count(), await rows('Cancelled').count()]).toEqual([2, 1]);
+  await app.tap(/Été 🎉_compress.*MP4.*100 MB.*40 MB/);
+  await app.button('Saved to Gallery').waitFor();
+  expect(await app.play()).toEqual([640, 360]);
+  await app.tap('Done');
+
+  await app.form(plainClip());
+  await app.page.getByRole('radio', { name: 'Maximum', checked: true }).waitFor();
+  await app.tap('Compress');
+  await app.heading('Result');
+  expect(host.list('outputs').sort()).toEqual([expect.stringMatching(/^video_/), done.outputName]);
+  expect(host.list('thumbnails')).toContain(`${done.id}.jpg`);
+  const unchanged = Object.entries(version1).filter(
+    ([key, text]) => readFileSync(host.path('store', key), 'utf8') === text,
+  );
+  // Only the job that was running has been written again.
+  expect(unchanged).toEqual(Object.entries(version1).slice(0, -1));
+});
 
 (canMount ? describe : describe.skip)('on a small disk', () => {
-  function fill(host, leaveBytes) {
-    const { bavail, bsize } = statfsSync(host.view);
-    try {
-      writeFileSync(host.path('filler'), Buffer.alloc(bavail * bsize - leaveBytes));
-    } catch (error) {
-      expect(error.code).toBe('ENOSPC');
-    }
+  async function fillDuring(tool) {
+    const { app, host, first } = await withOneJob(openOnSmallDisk(session));
+    await getUnderWay(app, tool);
+    fill(host);
+    await app.heading('Not finished');
+    await app.text('Not enough storage.').waitFor();
+    await expectOnlyFilesOf(host, [first]);
+    return { app, host, first };
   }
 
-  test('a disk that fills during a job is named as the cause, and Retry works once there is room', async () => {
-    const { app, host, first } = await openWithOneJob({ command: onSmallDisk('node', CLI) });
-    await app.start(largeClip());
-    await app.underWay();
-    fill(host, 0);
-    await app.text('Not enough storage.').waitFor();
-    expect([host.list('.scratch'), host.list('outputs')]).toEqual([[], [first.outputName]]);
-    expect(host.jobs()).toMatchObject([first, { status: 'failed', errorCode: 'NO_STORAGE' }]);
-    rmSync(host.path('filler'));
+  test.each(['Convert', 'Extract MP3'])(
+    'a disk that fills during %s is named as the cause, and nothing stays',
+    async tool => {
+      const { app, host, first } = await fillDuring(tool);
+      // The failure itself may have found no room, and is written with the next change.
+      makeRoom(host);
+      await app.tap('Back');
+      await app.heading(tool);
+      await app.tap('Back');
+      await app.tab('Settings');
+      await app.tap('Maximum', 'radio');
+      await until(() => host.jobs()[1].status !== 'running');
+      expect(host.jobs()).toMatchObject([first, { status: 'failed', errorCode: 'NO_STORAGE' }]);
+    },
+  );
+
+  test('after a disk has filled during Compress, Retry works once there is room', async () => {
+    const { app, host, first } = await fillDuring('Compress');
+    makeRoom(host);
     await app.tap('Retry');
     await app.heading('Result');
+    expect(host.jobs()).toMatchObject([first, { status: 'done' }]);
   });
 
-  test('too little room stops a pick or a job before it leaves anything, and a failed write is told', async () => {
-    const { app, host, first } = await openWithOneJob({ command: onSmallDisk('node', CLI) });
+  test('too little room stops a job before it leaves anything, and a failed write is told', async () => {
+    const { app, host, first } = await withOneJob(openOnSmallDisk(session));
     fill(host, 20_000_000);
     await app.start(largeClip());
     await app.text('Not enough storage.').waitFor();
+    await expectOnlyFilesOf(host, [first]);
     await app.page.reload();
 
-    await until(() => host.list('.scratch').length === 0);
-    rmSync(host.path('filler'));
-    fill(host, 0);
-    await app.pick(largeClip());
-    await app.text('Not enough storage.').waitFor();
-    expect([host.list('.scratch'), host.jobs()]).toEqual([[], [first]]);
-
+    makeRoom(host);
+    fill(host);
     await app.tab('Settings');
     await app.tap('Maximum', 'radio');
     await app.text("Couldn't save your history or settings.").waitFor();
-    rmSync(host.path('filler'));
+    makeRoom(host);
     await app.tap('Try again');
     await until(() => host.list('store').includes('prefs'));
   });

@@ -1,0 +1,34 @@
+import { execFileSync } from 'node:child_process';
+import { startHost } from './host';
+import { ffmpegsUsing, until } from './wait';
+
+/** The ids of the host's own FFmpeg processes that write into its data folder. */
+const enginesOf = host =>
+  execFileSync('ps', ['-A', '-ww', '-o', 'pid=,ppid=,args='], { encoding: 'utf8' })
+    .split('\n')
+    .map(line => /^\s*(\d+)\s+(\d+) \S*ffmpeg (.*)/.exec(line))
+    .filter(found => Number(found?.[2]) === host.pid && found[3].includes('-progress'))
+    .map(found => Number(found[1]));
+
+/** Kills the host outright during a job, and waits until its FFmpeg has gone too. */
+export async function killHost(host) {
+  const engines = await until(() => enginesOf(host).length > 0 && enginesOf(host));
+  // Frozen, FFmpeg cannot end by itself.
+  engines.forEach(pid => process.kill(pid, 'SIGSTOP'));
+  await host.stop('SIGKILL');
+  await until(() => ffmpegsUsing(host.data).length === 0);
+}
+
+export async function startAgain(session, data = session.host.data) {
+  session.host = await startHost({ data, port: session.host.port });
+}
+
+/** No partial file and no FFmpeg stays, and the folders hold the files of `jobs` and no others. */
+export async function expectOnlyFilesOf(host, jobs) {
+  // A screen's poster passes through the scratch folder too.
+  await until(() => host.list('.scratch').length + ffmpegsUsing(host.data).length === 0);
+  expect(host.list('outputs').sort()).toEqual(jobs.map(job => job.outputName).sort());
+  expect(host.list('thumbnails').sort()).toEqual(
+    jobs.flatMap(job => (job.picture ? [`${job.id}.jpg`] : [])).sort(),
+  );
+}
