@@ -135,7 +135,7 @@ test('files that are dropped on the page go to the tool that is chosen', async (
   await drop(app, [small.a, broken, small.b]);
   await app.heading('Which tool?');
   await app.tap(/^Extract MP3\. /);
-  await app.tap('Extract MP3 2 videos');
+  await app.tap('Extract MP3 from 2 videos');
   await app.text('2 of 3 MP3s ready').waitFor();
   await app.text('broken.mp4').waitFor();
   const codecs = host
