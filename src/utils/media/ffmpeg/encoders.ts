@@ -45,8 +45,12 @@ export const isScarce = ({ from, to }: Pick<Encoding, 'from' | 'to'>): boolean =
 function x264Effort(encoding: Encoding): string[] {
   const { from, to } = encoding;
   if (isScarce(encoding) || isUneven(from)) {
-    // Where decoding is most of the work, a thorough search costs little.
-    return ['-preset', pixels(to) * 5 < pixels(from.picture) ? 'faster' : 'veryfast'];
+    return [
+      // Where decoding is most of the work, a thorough search costs little.
+      ...['-preset', pixels(to) * 5 < pixels(from.picture) ? 'faster' : 'veryfast'],
+      // A search that follows the slope gets lost in scrolling text, where each line is like the next.
+      ...(isUneven(from) ? ['-me_method', 'umh', '-me_range', '48'] : []),
+    ];
   }
   // With a short look-ahead, finer blocks and fixed B-frames, superfast equals veryfast's picture.
   return [

@@ -81,7 +81,8 @@ function timeBase({ plan }: Run, video: VideoPlan): string {
     const ticks = isNtsc ? 1001 : Math.max(1, Math.min(1000, Math.floor(65_535 / frameRate)));
     return `${ticks}/${Math.round(frameRate * ticks)}`;
   }
-  return dropsFrames(video) || plan.span ? '1/90000' : 'demux';
+  // The source's own. `demux` would name it too, but is lost in the filters for HDR.
+  return 'filter';
 }
 
 export function encodedPicture(run: Run, video: VideoPlan, encoder: Encoder): string[] {
