@@ -1,43 +1,66 @@
 import { readdirSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createWorkshop } from '../../desktop/workshop';
-import { planCompress } from '../../src/utils/media/tools/compress';
-import { encode } from '../../src/utils/media/job/produce';
+import { readKeyframes } from '../../src/utils/media/job/cut';
 import { inspect } from '../../src/utils/media/job/inspect';
-import { settingsFor } from '../../src/utils/media/tools/presets';
+import { produce } from '../../src/utils/media/job/produce';
+import { withKeyframes } from '../../src/utils/media/source/facts';
+import { planRequest } from '../../src/utils/media/tools/catalogue';
+import { settingsFor } from '../../src/utils/media/tools/compress';
 import { digest, newFolder, probe } from './clips';
 
 export const desktop = createWorkshop('');
+
+async function readSource(workshop, input, { tool, settings }) {
+  const source = await inspect(workshop, input);
+  if (tool !== 'trim') {
+    return source;
+  }
+  const nearMs = settings.span.startMs;
+  return withKeyframes(source, await readKeyframes(workshop, { input, source, nearMs }));
+}
 
 /**
  * Takes a file through the job steps with real FFmpeg. Whatever the ending, the source must be as it
  * was, and nothing but a good output may be left.
  */
-export async function compress(
+export async function runTool(
   file,
-  settings = {},
-  { workshop = desktop, input = file, ...task } = {},
+  request,
+  { workshop = desktop, input = file, folder = newFolder(), onProgress, ...task } = {},
 ) {
   const before = digest(file);
-  const folder = task.folder ?? newFolder();
-  let result;
+  let attempts = 0;
+  let kept = [];
   try {
-    const source = await inspect(workshop, input);
-    const plan = planCompress(source, { ...settingsFor('balanced'), ...settings });
-    const { path, sizeBytes } = await encode(workshop, {
+    const source = await readSource(workshop, input, request);
+    const plan = planRequest(source, request);
+    const path = join(folder, `result.${plan.container}`);
+    const made = await produce(workshop, {
       input,
       plan,
       scratchStem: join(folder, 'out'),
-      onProgress() {},
       signal: new AbortController().signal,
+      place: checked => rename(checked, path),
+      onProgress(progress) {
+        attempts = progress.attempt;
+        onProgress?.(progress);
+      },
       ...task,
     });
-    result = { source, plan, path, sizeBytes, ...probe(path) };
-    return result;
+    kept = [path];
+    return { source, plan, made, attempts, path, sizeBytes: made.sizeBytes, ...probe(path) };
   } finally {
     expect(digest(file)).toBe(before);
-    expect(readdirSync(folder).map(name => join(folder, name))).toEqual(
-      result ? [result.path] : [],
-    );
+    const left = readdirSync(folder).map(name => join(folder, name));
+    expect(left.filter(path => path !== task.thumbnailPath)).toEqual(kept);
   }
 }
+
+export const compress = (file, settings = {}, options = {}) =>
+  runTool(
+    file,
+    { tool: 'compress', settings: { ...settingsFor('balanced'), ...settings } },
+    options,
+  );

@@ -1,41 +1,76 @@
-/** The facts of the specification's clip: 100 MB, 60 s, 1080p. */
-export function sourceOf({ picture, video, audio, ...rest } = {}) {
-  const track = { startMs: 0, durationMs: rest.durationMs ?? 60_000 };
+import * as v from 'valibot';
+import { FactsSchema } from '../../src/utils/media/source/facts';
+
+function videoOf(durationMs, picture, video) {
+  const track = { durationMs, bitrateBps: 13_000_000, frameRate: 30, ...video };
   return {
-    sizeBytes: 100_000_000,
-    durationMs: 60_000,
-    capturedAt: null,
-    soundUnreadable: false,
-    video: {
-      ...track,
-      index: 0,
-      bitrateBps: 13_000_000,
-      frameRate: 30,
-      leadInMs: 0,
-      picture: {
-        width: 1920,
-        height: 1080,
-        orientation: { transposed: false, flipX: false, flipY: false },
-        scan: 'progressive',
-        colour: 'tagged',
-        hdr: null,
-        ...picture,
-      },
-      ...video,
+    index: 0,
+    codec: 'h264',
+    startMs: 0,
+    frames: Math.round((track.durationMs * track.frameRate) / 1000),
+    hasPauses: false,
+    leadInMs: 0,
+    hidesFrames: false,
+    timed: true,
+    keyframesMs: [0],
+    keyframeBytes: track.bitrateBps / 80,
+    keyframeShare: 0.1,
+    quietShare: 0,
+    picture: {
+      width: 1920,
+      height: 1080,
+      squarePixels: true,
+      orientation: { transposed: false, flipX: false, flipY: false },
+      scan: 'progressive',
+      pixelFormat: 'yuv420p',
+      colour: 'tagged',
+      hdr: null,
+      ...picture,
     },
-    audio:
-      audio === null
-        ? null
-        : {
-            ...track,
-            index: 1,
-            bitrateBps: 256_000,
-            channels: 2,
-            layout: 'speakers',
-            sampleRate: 48_000,
-            plainAac: true,
-            ...audio,
-          },
-    ...rest,
+    ...track,
   };
+}
+
+const soundOf = (durationMs, audio, i) => ({
+  index: i + 1,
+  number: i + 1,
+  codec: 'aac',
+  startMs: 0,
+  durationMs,
+  bitrateBps: 256_000,
+  language: '',
+  isDefault: i === 0,
+  channels: 2,
+  layout: 'speakers',
+  sampleRate: 48_000,
+  plain: true,
+  ...audio,
+});
+
+/**
+ * The facts of the specification's clip: 100 MB, 60 s, 1080p. `video: null` and `audio: null` leave
+ * a track out, and `sounds` gives several.
+ */
+export function sourceOf({
+  picture,
+  video,
+  audio,
+  sounds = audio === null ? [] : [audio],
+  clock,
+  durationMs = 60_000,
+  ...rest
+} = {}) {
+  return v.parse(FactsSchema, {
+    container: 'mp4',
+    sizeBytes: 100_000_000,
+    durationMs,
+    capturedAt: null,
+    unfinished: false,
+    clock: { originMs: 0, seeking: 'index', broadcast: false, longestPauseMs: 0, ...clock },
+    video: video === null ? null : videoOf(durationMs, picture, video),
+    sounds: sounds.map((each, i) => soundOf(durationMs, each, i)),
+    soundUnreadable: false,
+    streams: sounds.length + (video === null ? 0 : 1),
+    ...rest,
+  });
 }
