@@ -52,7 +52,8 @@ function output(run: Run): string[] {
     ];
   }
   return [
-    ...(hasIndex ? indexFirst(run) : []),
+    // Without FFmpeg's name and its box of bitrates, a copy is no larger than its source.
+    ...(hasIndex ? [...indexFirst(run), '-fflags', '+bitexact', '-write_btrt', '0'] : []),
     // Otherwise MP3's delay puts the picture two frames late.
     ...(steadyRate && run.plan.video ? ['-avoid_negative_ts', 'disabled'] : []),
     ...['-f', muxer, file],

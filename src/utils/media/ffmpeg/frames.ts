@@ -10,6 +10,9 @@ export const GLIMPSE_LEVELS = { first: 32, step: 255 / 94 };
 /** Tone-mapping does not commute with averaging, so it is done before the picture is tiny. */
 const GLIMPSE_VIA_SIDE = 144;
 
+/** A seek to just before an open keyframe lands on it, from where those frames cannot be decoded. */
+const OPEN_GROUP_MS = 280;
+
 export interface FrameAt {
   source: FileFacts;
   video: VideoTrack;
@@ -18,9 +21,18 @@ export interface FrameAt {
   tablePath: string;
 }
 
-function frameArguments(frame: FrameAt, url: string, filters: string[], count: number): string[] {
+interface Take {
+  filters: string[];
+  count: number;
+  exact: boolean;
+}
+
+function frameArguments(frame: FrameAt, url: string, take: Take): string[] {
+  const { filters, count, exact } = take;
   const { source, video, atMs } = frame;
-  const seekMs = atMs > video.startMs + 5 ? seekFor(source, video, atMs) : 0;
+  const onKeyframe = video.keyframesMs.some(ms => ms <= atMs && atMs - ms < OPEN_GROUP_MS);
+  const fromMs = exact && !onKeyframe ? atMs - OPEN_GROUP_MS : atMs;
+  const seekMs = fromMs > video.startMs + 5 ? seekFor(source, video, fromMs) : 0;
   return [
     ...['-nostdin', '-y', ...ownRotation(video.picture)],
     ...readingArguments({ source, tracks: [video], seekMs, originMs: atMs }, url),
@@ -52,7 +64,7 @@ export function stillArguments(
   ];
   return [
     ...(exact ? [] : ['-threads', '1']),
-    ...frameArguments(frame, url, filters, 1),
+    ...frameArguments(frame, url, { filters, count: 1, exact }),
     ...['-q:v', '3', '-f', 'mjpeg', `file:${frame.path}`],
   ];
 }
@@ -71,7 +83,7 @@ export function glimpseArguments(
     `lutyuv=y=${level}:u=${level}:v=${level}`,
   ];
   return [
-    ...frameArguments(frame, url, filters, run.count),
+    ...frameArguments(frame, url, { filters, count: run.count, exact: true }),
     '-f',
     'rawvideo',
     `file:${frame.path}`,

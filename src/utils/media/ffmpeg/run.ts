@@ -13,6 +13,8 @@ export interface Run {
   sound: { byMs: number; endMs: number };
   /** The source's times at which the judge will look. */
   momentsMs: readonly number[];
+  /** The source's keyframes that are known, from which those moments are reached. */
+  keyframesMs: number[];
   /** An earlier attempt missed the size. */
   missed: boolean;
   /** Of two. The first writes only its statistics. */

@@ -8,7 +8,7 @@ import { showsEachPacket } from '../source/readVideo';
 import type { Survey } from './cut';
 import { momentsOf } from './glimpses';
 
-export type Layout = Pick<Run, 'stretch' | 'seekMs' | 'sound' | 'momentsMs'>;
+export type Layout = Pick<Run, 'stretch' | 'seekMs' | 'sound' | 'momentsMs' | 'keyframesMs'>;
 
 function wholeStretch({ video, span, source }: Plan): Stretch {
   if (!video) {
@@ -35,9 +35,12 @@ export function layOut(plan: Plan, route: Route, survey: Survey | null): Layout 
   }
   const soundEndMs = (plan.span?.startMs ?? 0) + soundMs(plan);
   const endsEarly = cut && stretch.endMs < cut.exact.endMs;
-  const keyframesMs = cut?.keyframesMs ?? plan.video?.from.keyframesMs ?? [];
+  const keyframesMs = cut
+    ? [cut.keyframeMs ?? 0, ...cut.keyframesMs]
+    : (plan.video?.from.keyframesMs ?? []);
   return {
     stretch,
+    keyframesMs,
     seekMs: survey?.seekMs ?? 0,
     sound: {
       byMs:

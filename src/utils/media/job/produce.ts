@@ -1,5 +1,5 @@
 import { asFailure, Failure } from '../failure';
-import { estimatedBytes } from '../plan/estimate';
+import { largestAcceptedBytes } from '../plan/estimate';
 import { planDurationMs, type Plan } from '../plan/plan';
 import { surveySpan } from './cut';
 import { checkSurroundings } from './explain';
@@ -11,8 +11,6 @@ import { withToneTable } from './toneTable';
 import type { Workshop } from './workshop';
 
 const THUMBNAIL_SHORT_SIDE = 360;
-/** Below this length an encoder has no time to settle, and the estimate is only a guide. */
-const PROMISED_FROM_MS = 5000;
 
 export interface Delivery extends Task {
   /** An output with a picture gets a JPEG here. */
@@ -28,11 +26,7 @@ function describe(plan: Plan, { facts, copied }: Candidate): Made {
     durationMs: Math.round(video ? facts.durationMs : planDurationMs(plan)),
     picture: video && { width: video.picture.width, height: video.picture.height },
     copied,
-    overEstimate:
-      !copied &&
-      plan.limitBytes === null &&
-      facts.durationMs >= PROMISED_FROM_MS &&
-      sizeBytes > estimatedBytes(plan) * 1.1,
+    overEstimate: !copied && sizeBytes > largestAcceptedBytes(plan),
   };
 }
 

@@ -1,7 +1,7 @@
 import { Failure } from '../failure';
 import { stillArguments } from '../ffmpeg/frames';
 import { pictureOf } from '../plan/planner';
-import { SAME_FRAME_MS } from '../plan/span';
+import { countedFromMs, SAME_FRAME_MS } from '../plan/span';
 import { endMs, type Facts } from '../source/facts';
 import { readHead } from './inspect';
 import { supervise } from './supervise';
@@ -32,7 +32,7 @@ export function posterTimeMs({ video }: Facts): number {
 export async function writeStill(workshop: Workshop, still: Still): Promise<void> {
   const { input, source, path, signal } = still;
   const video = pictureOf(source);
-  const atMs = Math.min(still.atMs + SAME_FRAME_MS, endMs(video) - 1);
+  const atMs = Math.min(still.atMs + countedFromMs(source) + SAME_FRAME_MS, endMs(video) - 1);
   const frame = { source, video, atMs, path, tablePath: `${path}.cube` };
   const run = () =>
     workshop.engine.run(

@@ -52,7 +52,11 @@ export async function tryRun(
   parts: { scratchStem: string; onFraction(fraction: number): void },
 ): Promise<Outcome> {
   const { plan, route } = run;
-  const video = plan.video && { ...plan.video, mayCopy: !route.encoder };
+  const video = plan.video && {
+    ...plan.video,
+    from: { ...plan.video.from, keyframesMs: run.keyframesMs },
+    mayCopy: !route.encoder,
+  };
   const looking = video && { ...run, video, scratchStem: parts.scratchStem };
   const running = runAttempt(reader, run, parts.onFraction);
   const seeing = looking ? glimpseSource(reader, looking) : Promise.resolve([]);

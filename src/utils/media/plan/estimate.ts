@@ -6,7 +6,7 @@ const CONTAINER_SHARE = 0.02;
 const STORAGE_FACTOR = 1.5;
 const OVERSHOOT_FACTOR = 1.1;
 /** Below this length an encoder has no time to settle on its bitrate. */
-const SETTLED_MS = 5000;
+const SETTLED_MS = 4900;
 
 const SAMPLES_PER_FRAME: Record<AudioCodec, number> = { aac: 1024, opus: 960, mp3: 1152 };
 

@@ -7,8 +7,10 @@ import {
   fitSize,
   isStill,
   shareKept,
+  sourceBps,
   stillBps,
   workload,
+  wreckedBelowBps,
   type Shape,
 } from './bits';
 import { videoBpsForEstimate } from './estimate';
@@ -58,10 +60,14 @@ export function inShape(plan: Plan, video: VideoPlan, shape: Shape, bytes: numbe
     ...plan,
     video: { ...video, mayCopy: false, to: { ...video.to, ...shape, bitrateBps } },
   });
-  const useful = Math.min(
-    ceilingBps(shape),
-    equalBps(video.from, 'h264') + blankBps(video.from, shape),
-  );
+  // A whole video never grows. A span may be busier than the rest of its source, or lack a keyframe.
+  const enough = plan.span
+    ? Math.max(
+        1.3 * equalBps(video.from, 'h264'),
+        wreckedBelowBps(video.from, shape, pictureMs(plan)),
+      )
+    : 0.9 * sourceBps(video.from);
+  const useful = Math.min(ceilingBps(shape), Math.max(enough, 2 * blankBps(video.from, shape)));
   return at(Math.max(0, Math.floor(Math.min(useful, videoBpsForEstimate(at(0), bytes)))));
 }
 

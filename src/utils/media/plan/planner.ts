@@ -69,7 +69,7 @@ function asWished(facts: Facts, wish: Wish): Plan {
   const plan: Plan = {
     container: wish.container,
     source: { container, sizeBytes, durationMs, capturedAt, unfinished, clock },
-    span: wish.span && checkedSpan(wish.span, durationMs),
+    span: wish.span && checkedSpan(wish.span, facts),
     video: null,
     audio: wish.sound && planSound(facts, wish.container, wish.sound),
     limitBytes: null,

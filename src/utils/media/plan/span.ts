@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Failure, type FailureCode } from '../failure';
-import { Ms, type VideoTrack } from '../source/facts';
+import { Ms, type Facts, type VideoTrack } from '../source/facts';
 
 export const SpanSchema = v.strictObject({ startMs: Ms, endMs: Ms });
 export type Span = v.InferOutput<typeof SpanSchema>;
@@ -12,6 +12,13 @@ export const END_SLACK_MS = 100;
 export const SAME_FRAME_MS = 2;
 
 export const lengthMs = (span: Span): number => span.endMs - span.startMs;
+
+/**
+ * A broadcast file's sound begins a moment before its picture, by the encoder's delay. People count
+ * from the first frame, so their times are this much later on the file's timeline.
+ */
+export const countedFromMs = ({ clock, video }: Facts): number =>
+  clock.broadcast && video && video.startMs < 200 ? video.startMs : 0;
 
 export function spanFault(span: Span, durationMs: number): FailureCode | null {
   const { startMs, endMs } = span;
@@ -26,13 +33,15 @@ export function spanFault(span: Span, durationMs: number): FailureCode | null {
   return Math.min(endMs, durationMs) - startMs < MIN_SPAN_MS - 0.001 ? 'SPAN_TOO_SHORT' : null;
 }
 
-/** The span within the video. Throws what is refused. */
-export function checkedSpan(span: Span, durationMs: number): Span {
+/** The span on the file's timeline. Throws what is refused. */
+export function checkedSpan(span: Span, facts: Facts): Span {
+  const { durationMs } = facts;
   const fault = spanFault(span, durationMs);
   if (fault) {
     throw new Failure(fault);
   }
-  return { startMs: span.startMs, endMs: Math.min(span.endMs, durationMs) };
+  const shiftMs = countedFromMs(facts);
+  return { startMs: span.startMs + shiftMs, endMs: Math.min(span.endMs + shiftMs, durationMs) };
 }
 
 /**
