@@ -5,7 +5,7 @@ import type { Plan } from '../plan/plan';
 import { copiesFaithfully } from '../plan/planner';
 import type { Facts } from '../source/facts';
 import { isSendable } from '../tools/compress';
-import { estimatedBytes } from '../plan/estimate';
+import { estimatedBytes, largestAcceptedBytes } from '../plan/estimate';
 import type { Survey } from './cut';
 import { checkSurroundings, explain } from './explain';
 import type { Reader } from './inspect';
@@ -118,7 +118,9 @@ export class Search {
       statisticsPath: scratchStem,
     };
     onFraction(0);
-    const outcome = await tryRun(reader, run, { scratchStem, onFraction });
+    // What was promised stands, however low this attempt aims.
+    const mostBytes = largestAcceptedBytes(this.task.plan);
+    const outcome = await tryRun(reader, run, { scratchStem, mostBytes, onFraction });
     this.outcomes.push(outcome);
 
     const { verdict, facts, sizeBytes } = outcome;

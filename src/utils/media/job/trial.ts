@@ -1,7 +1,6 @@
 import { Failure } from '../failure';
 import type { Run } from '../ffmpeg/run';
 import { FORMATS } from '../formats';
-import { largestAcceptedBytes } from '../plan/estimate';
 import type { Facts } from '../source/facts';
 import { readFacts } from '../source/readFacts';
 import { Report, type Depth } from '../source/report';
@@ -49,7 +48,7 @@ async function readOutput(reader: Reader, run: Run): Promise<{ facts?: Facts; ve
 export async function tryRun(
   reader: Reader,
   run: Run,
-  parts: { scratchStem: string; onFraction(fraction: number): void },
+  parts: { scratchStem: string; mostBytes: number; onFraction(fraction: number): void },
 ): Promise<Outcome> {
   const { plan, route } = run;
   const video = plan.video && {
@@ -93,7 +92,6 @@ export async function tryRun(
   if (!looksAlike(route.encoder ? moments.filter(({ source }) => source.length > 0) : moments)) {
     return ended('spoiled');
   }
-  const fits =
-    facts.sizeBytes <= (route.encoder || plan.limitBytes ? largestAcceptedBytes(plan) : Infinity);
+  const fits = facts.sizeBytes <= (route.encoder || plan.limitBytes ? parts.mostBytes : Infinity);
   return { ...ended(fits ? 'good' : 'too-big', facts.sizeBytes), facts };
 }
