@@ -11,6 +11,10 @@ import { tetherProcess } from './tether';
 const LOG_CHARACTERS = 8000;
 const PROGRESS = ['-progress', 'pipe:1', '-stats_period', '0.2'];
 
+/** FFmpeg catches a plain kill, ends its file early and exits with 255. So does its error -1, EPERM. */
+const caughtSignal = (code: number | null, log: string) =>
+  code === 255 && !log.includes('Operation not permitted') ? 'SIGTERM' : undefined;
+
 /** The job steps' platform in Node. */
 export function createWorkshop(ffmpegFolder: string): Workshop {
   function start(program: string, args: string[], onLine: (line: string) => void): Session {
@@ -28,7 +32,7 @@ export function createWorkshop(ffmpegFolder: string): Workshop {
       exit: new Promise<Exit>((settle, reject) => {
         child.once('error', error => reject(new Failure('ENGINE_UNAVAILABLE', error.message)));
         child.once('close', (code, signal) =>
-          settle({ code: code ?? -1, log, signal: signal ?? undefined }),
+          settle({ code: code ?? -1, log, signal: signal ?? caughtSignal(code, log) }),
         );
       }),
       // A cancelled output is deleted, so there is nothing for FFmpeg to finish.

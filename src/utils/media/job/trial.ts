@@ -63,7 +63,7 @@ export async function tryRun(
   const [{ code, signal, log, headingForBytes }, sources] = [await running, await seeing];
   const ended = (verdict: Outcome['verdict'], sizeBytes = 0) => ({ verdict, sizeBytes, log });
 
-  if (signal === 'SIGKILL' || signal === 'SIGTERM' || /received signal (15|2)\b/.test(log)) {
+  if (signal === 'SIGKILL' || signal === 'SIGTERM') {
     throw new Failure('ENGINE_STOPPED', log);
   }
   if (headingForBytes !== undefined) {
