@@ -136,7 +136,8 @@ export class Search {
       this.smallest = better ? candidate : this.smallest;
       await (spare && reader.workshop.remove(spare));
     }
-    if (verdict !== 'good' && verdict !== 'too-big') {
+    // Sound alone is cut to the planned length, so it passes the judge though its source has grown.
+    if ((verdict !== 'good' && verdict !== 'too-big') || (!plan.video && !plan.span)) {
       await checkSurroundings(reader, plan, scratchStem);
     }
     return { verdict, sizeBytes, candidate };
