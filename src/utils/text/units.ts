@@ -14,9 +14,9 @@ export function formatBytes(bytes: number): string {
   return `${Number(value.toFixed(unit > 1 && value < 100 ? 1 : 0))} ${UNITS[unit]}`;
 }
 
-/** To two figures, so that a size that is needed never reads as less than it is. */
+/** To two figures and whole kilobytes, so that a size that is needed never reads as less than it is. */
 export function roundedUp(bytes: number): number {
-  const step = 10 ** Math.max(0, Math.floor(Math.log10(bytes)) - 1);
+  const step = 10 ** Math.max(3, Math.floor(Math.log10(bytes)) - 1);
   return Math.ceil(bytes / step) * step;
 }
 
