@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { runCli } from '../support/cli';
+import { resultOf } from '../support/cli';
 import { newFolder, plainClip, probe } from '../support/clips';
 import { startHost } from '../support/host';
 
@@ -25,13 +25,21 @@ test("npm pack's tarball holds a command that works outside the checkout, with n
     join(folder, 'package', require('../../package.json').bin['video-compressor']),
   ];
 
-  const { stdout } = await runCli(['compress', plainClip(), '--json'], { command });
-  expect(probe(JSON.parse(stdout).output).video.codec_name).toBe('h264');
+  const source = plainClip();
+  for (const [args, codecs] of [
+    [['compress'], 'h264 aac'],
+    [['convert', '--to', 'webm'], 'vp9 opus'],
+    [['mp3'], 'mp3'],
+    [['trim', '--start', '0.5', '--end', '1.5'], 'h264 aac'],
+  ]) {
+    const { streams } = probe((await resultOf([...args, source], { command })).output);
+    expect(streams.map(stream => stream.codec_name).join(' ')).toBe(codecs);
+  }
 
   const host = await startHost({ command });
   try {
     const [script] = /assets\/[\w-]+\.js/.exec(await (await fetch(host.url)).text());
-    expect(await (await fetch(host.url + script)).text()).toContain('Choose a video');
+    expect(await (await fetch(host.url + script)).text()).toContain('Extract MP3');
   } finally {
     await host.stop();
   }

@@ -1,5 +1,7 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
 import { newFolder } from './clips';
 import { CLI } from './host';
 
@@ -16,3 +18,30 @@ export function startCli(args, { cwd = newFolder(), command = [process.execPath,
 }
 
 export const runCli = (args, options) => startCli(args, options).ended;
+
+/** Runs a command that must succeed, and gives its JSON. */
+export async function resultOf(args, options) {
+  const { code, stdout, stderr } = await runCli([...args, '--json'], options);
+  expect([code, stderr]).toEqual([0, '']);
+  return JSON.parse(stdout);
+}
+
+/** The command inside a shell that runs `script` first. */
+export const after = script => ['sh', '-c', `${script} && exec "$@"`, 'sh', process.execPath, CLI];
+
+export const pathOf = program =>
+  execFileSync('which', [program], { env: process.env, encoding: 'utf8' }).trim();
+
+/** An environment in which each program named runs its shell script first. `$real` is the program. */
+export function wrapping(scripts) {
+  const folder = newFolder();
+  for (const [name, script] of Object.entries(scripts)) {
+    const text = `#!/bin/sh\nreal='${pathOf(name)}'\n${script}\nexec "$real" "$@"\n`;
+    writeFileSync(join(folder, name), text, { mode: 0o755 });
+  }
+  return { PATH: folder + delimiter + process.env.PATH };
+}
+
+/** Runs `script` in place of, or before, the FFmpeg that writes the output. */
+export const atTheJob = script =>
+  wrapping({ ffmpeg: `case "$*" in *-map_chapters*) ${script};; esac` });

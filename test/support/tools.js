@@ -1,0 +1,90 @@
+// Convert, Extract MP3 and Trim with real FFmpeg, and ways to read back what they made.
+
+import { execFileSync } from 'node:child_process';
+import { clip, ffmpeg, probe } from './clips';
+import { desktop, runTool } from './compress';
+import { numberedClip } from './forms';
+
+const tool = (name, settings) => ({ tool: name, settings: { track: null, ...settings } });
+
+export const seconds = (start, end) => ({ startMs: start * 1000, endMs: end * 1000 });
+
+export const convert = (file, container, settings, options) =>
+  runTool(file, tool('convert', { container, mute: false, ...settings }), options);
+
+export const mp3 = (file, settings, options) =>
+  runTool(file, tool('audio', { bitrateKbps: 192, span: null, ...settings }), options);
+
+export const trim = (file, span, container = 'mp4', options = {}) =>
+  runTool(file, tool('trim', { span, container }), options);
+
+/** A workshop in which `change` rewrites the arguments of each run that writes an output. */
+export const rewriting = (change, workshop = desktop) => ({
+  ...workshop,
+  engine: {
+    ...workshop.engine,
+    run: (input, command, onPosition) =>
+      workshop.engine.run(
+        input,
+        url => (command(url).includes('-map_chapters') ? change(command(url)) : command(url)),
+        onPosition,
+      ),
+  },
+});
+
+/** The arguments with more options for the output. */
+export const withOptions = (args, ...more) => [...args.slice(0, -1), ...more, args.at(-1)];
+
+export const valueOf = (args, option) => args[args.indexOf(option) + 1];
+
+/** A beep for a tenth of a second, half way through each second. */
+export const BEEPS = '-f lavfi -i aevalsrc=sin(6283*t)*between(mod(t\\,1)\\,0.5\\,0.6)/2:s=48000';
+
+let numbers;
+
+/** Eight seconds of `numberedClip`'s frames with BEEPS, written with the given options. */
+export function markedClip(name, ...options) {
+  numbers ??= numberedClip('numbers.mp4', 8);
+  return clip(name, ['-i', numbers], BEEPS, '-map 0:v -map 1:a -t 8 -aspect 16:9', ...options);
+}
+
+/** When each sound begins, in seconds after the first frame. */
+export function beepTimes(file) {
+  const { format, video } = probe(file);
+  const filter = 'aresample=8000:async=1:min_hard_comp=0.01:first_pts=0';
+  const wave = ffmpeg(['-i', file, '-af', filter], '-ac 1 -f u8 -');
+  const loud = [...wave.keys()].filter(i => Math.abs(wave[i] - 128) > 10);
+  return loud
+    .filter((at, i) => i === 0 || at - loud[i - 1] > 800)
+    .map(at => at / 8000 - (video ? video.start_time - format.start_time : 0));
+}
+
+/** Matches times that are each within a frame of these. */
+export const inStep = times => times.map(time => expect.closeTo(time, -Math.log10(2 / 30)));
+
+/** Every packet of a track, those behind an edit list included. */
+export function packets(file, track = 'v:0') {
+  const hidden = /\.(mp4|mov)$/.test(file) ? ['-ignore_editlist', '1'] : [];
+  const args = ['-v', 'error', ...hidden, '-select_streams', track, '-show_packets', '-of', 'json'];
+  return JSON.parse(execFileSync('ffprobe', [...args, file], { env: process.env })).packets;
+}
+
+/** When each frame is shown, in seconds after the first. */
+export function shownTimes(file) {
+  const times = packets(file)
+    .map(packet => Number(packet.pts_time))
+    .sort((a, b) => a - b);
+  return times.map(time => time - times[0]);
+}
+
+export const trackHash = (file, track) =>
+  ffmpeg(['-i', file], `-map 0:${track} -c copy -f md5 -`).toString();
+
+export const X265 = '-c:v libx265 -preset ultrafast -x265-params log-level=none';
+export const HLG =
+  '-vf format=yuv420p10le,setparams=color_primaries=bt2020:color_trc=arib-std-b67:colorspace=bt2020nc';
+export const VP9 = '-c:v libvpx-vp9 -deadline realtime -cpu-used 8';
+export const PLACE_AND_DATE =
+  '-metadata location=+48.8577+002.2950/ -metadata title=Secret -metadata creation_time=2021-03-04T05:06:07Z';
+
+export const turned = (file, name) => clip(name, '-display_rotation 90', ['-i', file], '-c copy');
