@@ -44,18 +44,21 @@ export const isScarce = ({ from, to }: Pick<Encoding, 'from' | 'to'>): boolean =
 
 function x264Effort(encoding: Encoding): string[] {
   const { from, to } = encoding;
+  // Where decoding is most of the work, a thorough search costs little.
+  const hasTime = pixels(to) * 5 < pixels(from.picture);
   if (isScarce(encoding) || isUneven(from)) {
     return [
-      // Where decoding is most of the work, a thorough search costs little.
-      ...['-preset', pixels(to) * 5 < pixels(from.picture) ? 'faster' : 'veryfast'],
+      ...['-preset', hasTime ? 'faster' : 'veryfast'],
       // A search that follows the slope gets lost in scrolling text, where each line is like the next.
       ...(isUneven(from) ? ['-me_method', 'umh', '-me_range', '48'] : []),
     ];
   }
-  // With a short look-ahead, finer blocks and fixed B-frames, superfast equals veryfast's picture.
+  // With a short look-ahead, finer blocks and fixed B-frames, superfast comes close to veryfast's
+  // picture in half its time. Keeping faint detail, which there are bits for, closes the gap.
   return [
-    ...['-preset', 'superfast', '-mbtree', '1', '-rc-lookahead', '10', '-subq', '2'],
+    ...['-preset', 'superfast', '-mbtree', '1', '-rc-lookahead', '10', '-subq', hasTime ? '2' : '1'],
     ...['-partitions', 'p8x8,b8x8,i8x8,i4x4', '-bf', '1', '-b_strategy', '0', '-weightp', '0'],
+    ...['-aq-mode', '2', '-x264-params', 'dct-decimate=0:deadzone-inter=16:deadzone-intra=9'],
   ];
 }
 
@@ -71,7 +74,7 @@ const x264: Encoder = {
     ...x264Effort(encoding),
     ...groups(encoding, 10),
     // Past this it would rather overshoot than wreck the picture.
-    ...['-qmax', encoding.limited ? '51' : '44'],
+    ...['-qmax', encoding.limited ? '51' : '48'],
     // With B-frames, an MP4 that ends in a pause states too short a length.
     ...(encoding.from.hasPauses ? ['-bf', '0'] : []),
   ],
