@@ -56,7 +56,16 @@ function x264Effort(encoding: Encoding): string[] {
   // With a short look-ahead, finer blocks and fixed B-frames, superfast comes close to veryfast's
   // picture in half its time. Keeping faint detail, which there are bits for, closes the gap.
   return [
-    ...['-preset', 'superfast', '-mbtree', '1', '-rc-lookahead', '10', '-subq', hasTime ? '2' : '1'],
+    ...[
+      '-preset',
+      'superfast',
+      '-mbtree',
+      '1',
+      '-rc-lookahead',
+      '10',
+      '-subq',
+      hasTime ? '2' : '1',
+    ],
     ...['-partitions', 'p8x8,b8x8,i8x8,i4x4', '-bf', '1', '-b_strategy', '0', '-weightp', '0'],
     ...['-aq-mode', '2', '-x264-params', 'dct-decimate=0:deadzone-inter=16:deadzone-intra=9'],
   ];
@@ -73,8 +82,8 @@ const x264: Encoder = {
   options: encoding => [
     ...x264Effort(encoding),
     ...groups(encoding, 10),
-    // Past this it would rather overshoot than wreck the picture.
-    ...['-qmax', encoding.limited ? '51' : '48'],
+    // Left alone it goes on to 69, where a picture is flat grey. It had better overshoot.
+    ...['-qmax', encoding.limited || encoding.missed ? '51' : '48'],
     // With B-frames, an MP4 that ends in a pause states too short a length.
     ...(encoding.from.hasPauses ? ['-bf', '0'] : []),
   ],

@@ -2,7 +2,7 @@
 import { fitSize } from '../plan/bits';
 import type { FileFacts, VideoTrack } from '../source/facts';
 import { ownRotation, pictureFilters } from './filters';
-import { readingArguments, seekFor } from './input';
+import { readingArguments, seekFor, trustingTheHeader } from './input';
 
 export const GLIMPSE_SIDE = 32;
 /** A glimpse is text, since that is all that every platform can read back. Each level is a character. */
@@ -34,7 +34,11 @@ function frameArguments(frame: FrameAt, url: string, take: Take): string[] {
   const fromMs = exact && !onKeyframe ? atMs - OPEN_GROUP_MS : atMs;
   const seekMs = fromMs > video.startMs + 5 ? seekFor(source, video, fromMs) : 0;
   return [
-    ...['-nostdin', '-y', ...ownRotation(video.picture)],
+    ...['-nostdin', '-y', ...ownRotation(video.picture), '-filter_threads', '1'],
+    // Each thread decodes a frame ahead, which is wasted when the first is the one.
+    ...(onKeyframe || !exact ? ['-threads', '1'] : []),
+    // Only the search for tracks finds a clock that does not start at zero.
+    ...(source.clock.originMs === 0 ? trustingTheHeader(source) : []),
     ...readingArguments({ source, tracks: [video], seekMs, originMs: atMs }, url),
     ...['-map', `0:${video.index}`, '-vf', filters.join(','), '-frames:v', String(count)],
     ...['-fps_mode', 'passthrough', '-abort_on', 'empty_output'],
@@ -63,7 +67,6 @@ export function stillArguments(
     'scale=out_range=pc:out_color_matrix=bt601',
   ];
   return [
-    ...(exact ? [] : ['-threads', '1']),
     ...frameArguments(frame, url, { filters, count: 1, exact }),
     ...['-q:v', '3', '-f', 'mjpeg', `file:${frame.path}`],
   ];

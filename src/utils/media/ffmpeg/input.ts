@@ -1,3 +1,4 @@
+import { FORMATS } from '../formats';
 import type { FileFacts, Track, VideoTrack } from '../source/facts';
 
 // Without these lists, a playlist named .mp4 makes FFmpeg read other files, or the network.
@@ -16,6 +17,12 @@ export const inputArguments = (url: string, readers = READERS): string[] => [
   ...['-format_whitelist', readers, '-protocol_whitelist', PROTOCOLS],
   ...['-i', url],
 ];
+
+/** MP4 and Matroska state their tracks in the header, so no frame has to be decoded to find them. */
+export const trustingTheHeader = ({ container }: FileFacts): string[] =>
+  container !== 'other' && ['mov', 'matroska'].includes(FORMATS[container].reader)
+    ? ['-nofind_stream_info']
+    : [];
 
 /** Where to start reading, so that the frame at `atMs` can be decoded. */
 export function seekFor({ clock }: FileFacts, video: VideoTrack | null, atMs: number): number {

@@ -12,7 +12,7 @@ import type { Run } from './run';
 /** x264 counts in whole kbps. */
 const MIN_BITRATE_BPS = 2000;
 /** In a shorter video the judge's frames are quick to reach, and an extra keyframe is dear. */
-const KEYED_FROM_MS = 20_000;
+const KEYED_FROM_MS = { plentiful: 8000, scarce: 60_000 };
 /** A frame this long that runs past the end would make the output seem too long. */
 const LONG_FRAME_MS = 50;
 
@@ -85,6 +85,11 @@ function timeBase({ plan }: Run, video: VideoPlan): string {
   return 'filter';
 }
 
+/** Whether the output gets a keyframe wherever the judge will look. */
+export const isKeyed = ({ stretch }: Pick<Run, 'stretch'>, video: VideoPlan): boolean =>
+  !isStill(video.from) &&
+  stretch.endMs - stretch.originMs >= KEYED_FROM_MS[isScarce(video) ? 'scarce' : 'plentiful'];
+
 export function encodedPicture(run: Run, video: VideoPlan, encoder: Encoder): string[] {
   const { plan, stretch, pass } = run;
   const { from, to } = video;
@@ -92,15 +97,15 @@ export function encodedPicture(run: Run, video: VideoPlan, encoder: Encoder): st
     ...timing(run, video, encoder),
     ...pictureFilters({ ...to, from: from.picture }, encoder.pixelFormat, run.tablePath),
   ];
-  const keyed =
-    stretch.endMs - stretch.originMs >= KEYED_FROM_MS && !isStill(from) && !isScarce(video);
   const keyTimes = run.momentsMs.slice(1).map(ms => seconds(ms - stretch.originMs - SAME_FRAME_MS));
   return [
     ...['-map', `0:${from.index}`, '-vf', filters.join(',')],
     ...['-fps_mode', 'vfr', '-enc_time_base:v', timeBase(run, video)],
     ...['-c:v', encoder.name, '-b:v', String(Math.max(MIN_BITRATE_BPS, Math.round(to.bitrateBps)))],
     ...encoder.options(encodingOf(plan, video, run.missed)),
-    ...(keyed && keyTimes.length > 0 ? ['-force_key_frames', keyTimes.join(',')] : []),
+    ...(isKeyed(run, video) && keyTimes.length > 0
+      ? ['-force_key_frames', keyTimes.join(',')]
+      : []),
     ...(pass ? ['-pass:v', String(pass), '-passlogfile', run.statisticsPath] : []),
     ...bitstream(holdLastFrame(run, video)),
   ];

@@ -1,7 +1,6 @@
-import { FORMATS } from '../formats';
 import type { FileFacts } from '../source/facts';
 import { FIRST_PACKETS, type Depth } from '../source/report';
-import { inputArguments, seconds } from './input';
+import { inputArguments, seconds, trustingTheHeader } from './input';
 
 const PACKETS = 'packet=stream_index,pts_time,dts_time,duration_time,size,flags';
 
@@ -34,12 +33,10 @@ export function packetsProbe(
   seekMs: number,
   toMs: number,
 ): string[] {
-  const { container, clock } = source;
+  const { clock } = source;
   const from = seekMs > 0 ? seconds(clock.originMs + seekMs) : '';
-  // These state their tracks in the header, so no frame has to be decoded to find them.
-  const declared = container !== 'other' && ['mov', 'matroska'].includes(FORMATS[container].reader);
   return [
-    ...(declared ? ['-nofind_stream_info'] : []),
+    ...trustingTheHeader(source),
     ...inputArguments(url),
     // A clock that jumps may pass `toMs` too soon.
     ...(clock.seeking === 'none'

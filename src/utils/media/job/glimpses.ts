@@ -1,4 +1,5 @@
 import { glimpseArguments, type FrameAt } from '../ffmpeg/frames';
+import { isKeyed } from '../ffmpeg/picture';
 import { FORMATS } from '../formats';
 import type { Stretch } from '../plan/cut';
 import { dropsFrames, type Plan, type VideoPlan } from '../plan/plan';
@@ -103,10 +104,12 @@ export async function glimpseOutput(
   // A muxer moves all tracks on by the sound's delay, where it cannot state a negative time.
   const firstMs = looking.video.mayCopy ? stretch.firstMs - stretch.originMs : 0;
   const shiftMs = video.startMs - firstMs - stretch.originMs + slackMs(looking) + SAME_FRAME_MS;
+  const keyed = !looking.video.mayCopy && isKeyed(looking, looking.video);
+  const keyframesMs = keyed ? momentsMs.map(ms => ms + shiftMs) : video.keyframesMs;
   const frames = momentsMs.map((ms, i) => {
     const frame = {
       source: output,
-      video,
+      video: { ...video, keyframesMs },
       atMs: ms + shiftMs,
       path: `${scratchStem}-output-${i}.txt`,
       tablePath,
