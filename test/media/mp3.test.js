@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { MP3_BITRATES_KBPS } from '../../src/utils/media/tools/audio';
 import { clip, H264, picture, tone } from '../support/clips';
-import { edited } from '../support/editFile';
+import { edited, zeroed } from '../support/editFile';
 import {
   BEEPS,
   beepTimes,
@@ -81,6 +81,16 @@ test.each(['a.m4a', 'a.wav', 'a.mp3', 'a.ogg', 'a.flac'])(
     expect(beepTimes(result.path)).toEqual(inStep([0.5, 1.5]));
   },
 );
+
+test.each([
+  ['a.mp4', 0.4, 0.6],
+  ['a.mp4', 0.7, 1],
+  ['a.mkv', 0.4, 0.6],
+  ['a.mkv', 0.7, 1],
+])('%s, still zeroed from %d to %d of its bytes, is never called done', async (name, from, to) => {
+  const whole = clip(name, TINY, tone(), '-t 8', H264, '-c:a aac -movflags +faststart');
+  await expect(mp3(zeroed(whole, from, to))).rejects.toMatchObject({ code: 'INCOMPLETE' });
+});
 
 test('a video with no sound is refused', async () => {
   await expect(mp3(clip('a.mp4', TINY, '-t 1', H264))).rejects.toMatchObject({ code: 'NO_SOUND' });

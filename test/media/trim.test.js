@@ -20,6 +20,7 @@ import {
 } from '../support/tools';
 import { clip, H264, picture } from '../support/clips';
 import { compress, desktop } from '../support/compress';
+import { zeroed } from '../support/editFile';
 import { frameNumbers, range } from '../support/forms';
 
 const B_FRAMES =
@@ -215,6 +216,18 @@ describe.each([1, 6])('a cut that comes out %i frames short', missing => {
     const { made, path } = await trim(plain, seconds(2, 4), 'mp4', { workshop });
     expect([made.copied, frameNumbers(path)]).toEqual([false, range(60, 120)]);
   });
+});
+
+test.each([
+  ['mp4', 2],
+  ['mp4', 2.2],
+  ['mkv', 2],
+  ['mkv', 2.2],
+])('a span of %s from %d s over a zeroed hole is never called done', async (container, start) => {
+  const whole = markedClip(`a.${container}`, B_FRAMES, '-c:a aac -movflags +faststart');
+  await expect(trim(zeroed(whole, 0.45, 0.65), seconds(start, 7), container)).rejects.toMatchObject(
+    { code: 'INCOMPLETE' },
+  );
 });
 
 test.each(['mp4', 'mkv', 'ts'])('keyframes of %s are read near the cut only', async ending => {

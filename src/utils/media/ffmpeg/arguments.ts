@@ -1,6 +1,6 @@
 import { FORMATS } from '../formats';
 import { estimatedBytes, frameCount } from '../plan/estimate';
-import { pictureMs, type Plan, type VideoPlan } from '../plan/plan';
+import { pictureMs, soundMs, type Plan, type VideoPlan } from '../plan/plan';
 import { shortSide } from '../source/facts';
 import { escapeOnce } from './escape';
 import { ownRotation } from './filters';
@@ -12,11 +12,15 @@ import { soundArguments } from './sound';
 /** The most that MP4's index takes for one frame, and besides. */
 const INDEX_BYTES = { frame: 48, header: 32_768 };
 
+/** Healthy files have a few frames that fail to decode. More would be a frozen picture, or silence. */
+function damageLimit(lengthMs: number, leadInMs = 0): string[] {
+  const share = Math.min(0.9, 0.01 + (500 + leadInMs) / Math.max(1, lengthMs));
+  return ['-max_error_rate', share.toFixed(3)];
+}
+
 function decoding({ plan, route }: Run, { from, to }: VideoPlan): string[] {
-  // Healthy files have a few frames that fail to decode. More would show as a frozen picture.
-  const damage = Math.min(0.9, 0.01 + (500 + from.leadInMs) / Math.max(1, pictureMs(plan)));
   return [
-    ...['-max_error_rate', damage.toFixed(3)],
+    ...damageLimit(pictureMs(plan), from.leadInMs),
     // Handing a small picture out to many threads costs more than it saves.
     ...(shortSide(to) <= 720 ? ['-filter_threads', '2'] : []),
     ...route.decoder,
@@ -67,7 +71,7 @@ export function runArguments(run: Run, inputUrl: string): string[] {
   const tracks = [...(video ? [video.from] : []), ...(sounds?.from ?? [])];
   return [
     ...['-nostdin', '-y'],
-    ...(video && route.encoder ? decoding(run, video) : []),
+    ...(!video ? damageLimit(soundMs(plan)) : route.encoder ? decoding(run, video) : []),
     ...readingArguments({ source, tracks, seekMs, originMs: stretch.originMs }, inputUrl),
     ...(!video
       ? []
