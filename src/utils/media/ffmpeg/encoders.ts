@@ -82,8 +82,8 @@ const x264: Encoder = {
   options: encoding => [
     ...x264Effort(encoding),
     ...groups(encoding, 10),
-    // Left alone it goes on to 69, where a picture is flat grey. It had better overshoot.
-    ...['-qmax', encoding.limited || encoding.missed ? '51' : '48'],
+    // Left alone it goes on to 69, where a picture is flat grey. But a cap makes it miss a small size.
+    ...(encoding.limited || encoding.missed ? [] : ['-qmax', '51']),
     // With B-frames, an MP4 that ends in a pause states too short a length.
     ...(encoding.from.hasPauses ? ['-bf', '0'] : []),
   ],
