@@ -24,12 +24,13 @@ function readContainer({ reader, format, isWebm }: Report): Facts['container'] {
 function readClock(report: Report, streams: Streams): Facts['clock'] {
   const timelines = tracksOf(streams).map((stream: Fields) => report.timeline(stream));
   const indexed = ['mov', 'matroska', 'avi', 'flv', 'asf', 'mxf', 'dv'].includes(report.reader);
+  const longestGapMs = inMs(Math.max(...timelines.map(({ longestGap }) => longestGap)));
   const byClock = report.isBroadcast && !timelines.some(({ jumps }) => jumps);
   return {
     originMs: Math.max(-1e15, Math.min(1e15, originOf(report) * 1000)),
     seeking: indexed ? 'index' : byClock ? 'clock' : 'none',
     broadcast: report.isBroadcast,
-    longestPauseMs: report.isBroadcast ? inMs(Math.max(...timelines.map(t => t.longestGap))) : 0,
+    longestPauseMs: report.isBroadcast ? Math.min(MAX_DURATION_MS, longestGapMs) : 0,
   };
 }
 
