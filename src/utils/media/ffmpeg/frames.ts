@@ -2,7 +2,7 @@
 import { fitSize } from '../plan/bits';
 import type { FileFacts, VideoTrack } from '../source/facts';
 import { ownRotation, pictureFilters } from './filters';
-import { readingArguments, seekFor, trustingTheHeader } from './input';
+import { ownClock, readingArguments, seekFor, trustingTheHeader } from './input';
 
 export const GLIMPSE_SIDE = 32;
 /** A glimpse is text, since that is all that every platform can read back. Each level is a character. */
@@ -33,6 +33,7 @@ function frameArguments(frame: FrameAt, url: string, take: Take): string[] {
   const onKeyframe = video.keyframesMs.some(ms => ms <= atMs && atMs - ms < OPEN_GROUP_MS);
   const fromMs = exact && !onKeyframe ? atMs - OPEN_GROUP_MS : atMs;
   const seekMs = fromMs > video.startMs + 5 ? seekFor(source, video, fromMs) : 0;
+  const chain = [...ownClock(source, video, atMs), ...filters];
   return [
     ...['-nostdin', '-y', ...ownRotation(video.picture), '-filter_threads', '1'],
     // Each thread decodes a frame ahead, which is wasted when the first is the one.
@@ -40,7 +41,7 @@ function frameArguments(frame: FrameAt, url: string, take: Take): string[] {
     // Only the search for tracks finds a clock that does not start at zero.
     ...(source.clock.originMs === 0 ? trustingTheHeader(source) : []),
     ...readingArguments({ source, tracks: [video], seekMs, originMs: atMs }, url),
-    ...['-map', `0:${video.index}`, '-vf', filters.join(','), '-frames:v', String(count)],
+    ...['-map', `0:${video.index}`, '-vf', chain.join(','), '-frames:v', String(count)],
     ...['-fps_mode', 'passthrough', '-abort_on', 'empty_output'],
   ];
 }

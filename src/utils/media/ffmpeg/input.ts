@@ -59,3 +59,11 @@ export function readingArguments(
     ...inputArguments(url),
   ];
 }
+
+/** FFmpeg ignores `-itsoffset` on a bare video stream, which has no clock. This filter does its work. */
+export function ownClock({ clock }: FileFacts, video: VideoTrack, originMs: number): string[] {
+  const firstMs = video.startMs + video.leadInMs - originMs;
+  return clock.seeking === 'none' && !clock.broadcast && originMs > 0
+    ? [`setpts=PTS-STARTPTS+${seconds(firstMs)}/TB`]
+    : [];
+}

@@ -5,7 +5,7 @@ import { SAME_FRAME_MS } from '../plan/span';
 import { isPlain, meanRate } from '../source/facts';
 import { isScarce, type Encoder } from './encoders';
 import { pictureFilters } from './filters';
-import { seconds } from './input';
+import { ownClock, seconds } from './input';
 import { encodingOf } from './routes';
 import type { Run } from './run';
 
@@ -94,6 +94,7 @@ export function encodedPicture(run: Run, video: VideoPlan, encoder: Encoder): st
   const { plan, stretch, pass } = run;
   const { from, to } = video;
   const filters = [
+    ...ownClock(plan.source, from, stretch.originMs),
     ...timing(run, video, encoder),
     ...pictureFilters({ ...to, from: from.picture }, encoder.pixelFormat, run.tablePath),
   ];
