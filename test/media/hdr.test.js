@@ -1,7 +1,10 @@
+import { join } from 'node:path';
 import { toSdr } from '../../src/utils/media/ffmpeg/toneCurve';
-import { pictureNotices } from '../../src/utils/text/notices';
-import { clip, isFfmpeg7, meanDifference, pixels } from '../support/clips';
-import { compress } from '../support/compress';
+import { toneTable } from '../../src/utils/media/ffmpeg/toneMap';
+import { inspect } from '../../src/utils/media/job/inspect';
+import { writeStill } from '../../src/utils/media/job/still';
+import { clip, meanDifference, newFolder, pixels } from '../support/clips';
+import { compress, desktop, noticesOf } from '../support/compress';
 import { withDolbyVision } from '../support/editFile';
 
 const TRANSFERS = { hlg: 'arib-std-b67', pq: 'smpte2084' };
@@ -33,8 +36,7 @@ const swatchColours = file => {
   return SWATCHES.map((_, i) => row.subarray((i * 5 + 2) * 3, (i * 5 + 3) * 3));
 };
 
-// FFmpeg 7 cannot make the HDR clips for this.
-(isFfmpeg7() ? test.skip : test).each([
+test.each([
   ['hlg', 'bt2020'],
   ['pq', 'bt2020'],
   ['pq', 'smpte432'],
@@ -51,7 +53,7 @@ const swatchColours = file => {
   const wanted = swatchColours(sdr);
   const errors = swatchColours(output.path).map((colour, i) => meanDifference(colour, wanted[i]));
   expect(errors.filter(error => error > 6)).toEqual([]);
-  expect(pictureNotices(output.plan)).toEqual([expect.stringContaining('HDR')]);
+  expect(noticesOf(output, 'change')).toEqual([expect.stringContaining('HDR')]);
 });
 
 const greyRamp = (tags, more = LOSSLESS) =>
@@ -95,12 +97,27 @@ test('no HDR metadata is left to mislead a player', async () => {
 
 test('Dolby Vision with a base layer is tone-mapped, even without colour tags', async () => {
   const output = await compress(withDolbyVision(greyRamp('colorspace=unknown'), 8, 4));
-  expect(output.plan.video.from.hdr).toEqual({ curve: 'hlg', gamut: 'bt2020' });
+  expect(output.plan.video.from.picture.hdr).toEqual({ curve: 'hlg', gamut: 'bt2020' });
   expect(output.video.color_transfer).toBe('bt709');
   expect(output.video.side_data_list).toBeUndefined();
 });
 
+test('the colour table is built once, in slices that let the screen draw', async () => {
+  const breathe = jest.fn(desktop.breathe);
+  // No other test here has this gamut.
+  const source = greyRamp('colorspace=bt709:color_primaries=bt709:color_trc=arib-std-b67');
+  const workshop = { ...desktop, breathe };
+  const thumbnailPath = join(newFolder(), 'a.jpg');
+  const { plan } = await compress(source, {}, { workshop, thumbnailPath });
+  const still = { input: source, source: await inspect(desktop, source), atMs: 0, shortSide: 90 };
+  await writeStill(workshop, { ...still, exact: true, path: join(newFolder(), 'b.jpg') });
+  await compress(source, { preset: 'max' }, { workshop });
+  const slices = [...toneTable(plan.video.from.picture.hdr)];
+  expect(slices.length).toBeGreaterThan(10);
+  expect(breathe).toHaveBeenCalledTimes(slices.length);
+});
+
 test('Dolby Vision profile 5 is refused by name', async () => {
   const source = withDolbyVision(greyRamp('colorspace=unknown'), 5, 0);
-  await expect(compress(source)).rejects.toThrow('Dolby Vision profile 5');
+  await expect(compress(source)).rejects.toMatchObject({ code: 'DOLBY_VISION_5' });
 });

@@ -5,7 +5,13 @@ import { outputName } from '../../src/utils/media/job/names';
 
 const STAMP = '_compress_20270105_130405';
 const nameFor = (sourceName, taken = []) =>
-  outputName({ sourceName, tool: 'compress', at: new Date(2027, 0, 5, 13, 4, 5), taken });
+  outputName({
+    sourceName,
+    tool: 'compress',
+    container: 'mp4',
+    at: new Date(2027, 0, 5, 13, 4, 5),
+    taken,
+  });
 const prefixFor = sourceName => nameFor(sourceName).slice(0, -`${STAMP}.mp4`.length);
 
 test.each([

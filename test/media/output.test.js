@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { estimatedBytes } from '../../src/utils/media/plan/estimate';
-import { FIXED_PRESETS } from '../../src/utils/media/tools/presets';
+import { FIXED_PRESETS } from '../../src/utils/media/tools/compress';
 import { clip, H264, picture, plainClip, tone } from '../support/clips';
 import { compress } from '../support/compress';
 import { fileOf } from '../support/editFile';
@@ -52,6 +52,17 @@ test("Apple's own capture date stands in for a missing one", async () => {
   expect(format.tags.creation_time).toBe('2024-10-04T14:24:39.000000Z');
 });
 
+test("Apple's capture date outranks the date of a later export", async () => {
+  const tags = [
+    '-metadata creation_time=2025-05-06T07:08:09Z',
+    '-metadata com.apple.quicktime.creationdate=2019-12-31T23:30:00-0100',
+  ];
+  const { format } = await compress(
+    clip('a.mov', picture(), '-t 0.3', H264, ...tags, '-movflags use_metadata_tags'),
+  );
+  expect(format.tags.creation_time).toBe('2020-01-01T00:30:00.000000Z');
+});
+
 test('a source with no date gives an output with none', async () => {
   expect((await compress(plainClip())).format.tags.creation_time).toBeUndefined();
 });
@@ -76,7 +87,7 @@ describe.each([
   test.each(FIXED_PRESETS)('end within 10 %% of the estimate on %s', async preset => {
     const { sizeBytes, plan } = await compress(source, { preset });
     expect(sizeBytes).toBeLessThanOrEqual(estimatedBytes(plan) * 1.1);
-    expect(sizeBytes).toBeLessThan(plan.sourceBytes);
+    expect(sizeBytes).toBeLessThan(plan.source.sizeBytes);
   });
 });
 

@@ -155,3 +155,47 @@ test('a size that changes midway, as in a recorded call, keeps the whole length'
   expect(video.width).toBe(640);
   expect(Number(video.duration)).toBeCloseTo(4, 0);
 });
+
+test.each([
+  ['upright', ['384x216', '216x384']],
+  ['on its side', ['216x384', '384x216']],
+])('a phone that is turned %s midway gets bars, and a square stays square', async (_, sizes) => {
+  const square = 'drawbox=x=iw/2-60:y=ih/2-60:w=120:h=120:c=white:t=fill,noise=alls=6:allf=t';
+  const pieces = sizes.map((size, i) =>
+    clip(
+      'a.ts',
+      `-f lavfi -i color=size=${size}:rate=30,${square}`,
+      `-t 1 -output_ts_offset ${i + 1}`,
+      H264,
+    ),
+  );
+  const { path, video } = await compress(joined('call.ts', pieces));
+  expect(`${video.width}x${video.height}`).toBe(sizes[0]);
+  const frame = pixels(path, 'select=eq(n\\,45),format=gray', '-frames:v 1');
+  const lit = on => frame.filter((level, i) => level > 128 && on(i)).length;
+  const wide = lit(i => Math.floor(i / video.width) === video.height / 2);
+  const tall = lit(i => i % video.width === video.width / 2);
+  expect(Math.abs(wide - (120 * 216) / 384)).toBeLessThan(3);
+  expect(Math.abs(wide - tall)).toBeLessThan(3);
+});
+
+test.each(['mpeg1video', 'mpeg2video'])('a bare %s stream named .mpg is a video', async codec => {
+  const source = clip(
+    'a.mpg',
+    picture('320x180', 25),
+    `-t 2 -c:v ${codec} -bf 2 -q:v 3 -f ${codec}`,
+  );
+  const output = await compress(source);
+  expect(output.video.nb_frames).toBe('50');
+  expect(Number(output.video.duration)).toBeCloseTo(2, 1);
+  expect(meanDifference(look(source), look(output.path))).toBeLessThan(4);
+});
+
+test('a part of a bare stream starts on the frame that was asked for', async () => {
+  const counting = '-vf geq=lum=20+N*4+2*random(1):cb=128:cr=128';
+  const source = clip('a.mpg', picture('128x72', 25), counting, '-t 2 -bf 2 -q:v 2 -f mpeg1video');
+  const { path } = await compress(source, { span: { startMs: 1000, endMs: 1800 } });
+  const levels = file => pixels(file, 'scale=1:1:flags=area,format=gray');
+  expect(levels(path)).toHaveLength(20);
+  expect(meanDifference(levels(path), levels(source).subarray(25))).toBeLessThan(2);
+});

@@ -1,16 +1,19 @@
-import { planCompress } from '../../src/utils/media/tools/compress';
 import { estimatedBytes } from '../../src/utils/media/plan/estimate';
-import { sizeNotices } from '../../src/utils/text/notices';
-import { settingsFor, shortSideChoices } from '../../src/utils/media/tools/presets';
+import { planRequest } from '../../src/utils/media/tools/catalogue';
+import { settingsFor, shortSideChoices } from '../../src/utils/media/tools/compress';
 import { describeChange } from '../../src/utils/text/savings';
 import { formatBytes, formatDuration } from '../../src/utils/text/units';
+import { noticesOf } from '../support/compress';
 import { sourceOf } from '../support/sources';
 
 const plan = (preset, settings, source = sourceOf()) =>
-  planCompress(source, { ...settingsFor(preset), ...settings });
+  planRequest(source, { tool: 'compress', settings: { ...settingsFor(preset), ...settings } });
 
-const silentAt = bitrateBps =>
-  sourceOf({ video: { bitrateBps }, audio: null, sizeBytes: (bitrateBps * 60) / 8 });
+const said = (preset, settings, source = sourceOf()) =>
+  noticesOf({ source, plan: plan(preset, settings, source) });
+
+const silentAt = (bitrateBps, picture) =>
+  sourceOf({ picture, video: { bitrateBps }, audio: null, sizeBytes: (bitrateBps * 60) / 8 });
 
 test.each([
   ['high', {}, [1920, 1080, 9_100_000]],
@@ -19,8 +22,8 @@ test.each([
   ['custom', { targetShortSide: 720, qualityPct: 90 }, [1280, 720, 5_200_000]],
   ['custom', { targetShortSide: 2160, qualityPct: 50 }, [1920, 1080, 6_500_000]],
 ])('%s %j has the size and bitrate of its rule', (preset, settings, wanted) => {
-  const { video } = plan(preset, settings);
-  expect([video.width, video.height, Math.round(video.bitrateBps / 10) * 10]).toEqual(wanted);
+  const { to } = plan(preset, settings).video;
+  expect([to.width, to.height, Math.round(to.bitrateBps / 10) * 10]).toEqual(wanted);
 });
 
 test('the estimate is picture and sound over the length, plus 2 %', () => {
@@ -43,14 +46,56 @@ test.each([
   ['custom', 1_000_000, 200_000],
   ['custom', 150_000, 150_000],
 ])("%s's floor on a source of %d bps is %d", (preset, sourceBps, wanted) => {
-  expect(plan(preset, { qualityPct: 10 }, silentAt(sourceBps)).video.bitrateBps).toBe(wanted);
+  // The picture is small enough that these rates do not wreck it.
+  const source = silentAt(sourceBps, { width: 480, height: 270 });
+  expect(plan(preset, { qualityPct: 10 }, source).video.to.bitrateBps).toBe(wanted);
 });
 
 test('an estimate over 90 % of the source says that there is little to save', () => {
-  expect(sizeNotices(plan('custom', { qualityPct: 100 }))).toEqual([
-    expect.stringContaining('little to save'),
-  ]);
-  expect(sizeNotices(plan('high'))).toEqual([]);
+  expect(said('custom', { qualityPct: 95 })).toEqual([expect.stringContaining('little to save')]);
+  expect(said('high')).toEqual([]);
+});
+
+describe("a preset's share gives way", () => {
+  const SHARE = 0.45;
+
+  test('upwards where it would wreck the picture, and the estimate and a notice say so', () => {
+    const source = silentAt(600_000, { width: 1280, height: 720 });
+    const raised = plan('balanced', {}, source);
+    expect(raised.video.to.bitrateBps).toBeGreaterThan(600_000 * SHARE * 1.1);
+    expect(estimatedBytes(raised)).toBeGreaterThan(source.sizeBytes * SHARE * 1.1);
+    expect(estimatedBytes(raised)).toBeLessThan(source.sizeBytes);
+    expect(said('balanced', {}, source)).toEqual([
+      expect.stringContaining('saves less than usual'),
+    ]);
+  });
+
+  test('to a copy where nothing can be saved', () => {
+    const source = silentAt(100_000, { width: 1280, height: 720 });
+    expect(plan('balanced', {}, source).video.mayCopy).toBe(true);
+    expect(said('balanced', {}, source)).toEqual([expect.stringContaining('already small')]);
+  });
+
+  test('but never to a copy of a picture that not every player shows', () => {
+    const source = silentAt(100_000, { width: 1280, height: 720, pixelFormat: 'yuv420p10le' });
+    expect(plan('balanced', {}, source).video.mayCopy).toBe(false);
+  });
+
+  test.each([
+    [30, 9],
+    [60, 13.5],
+  ])('downwards at %d frames a second, to %d bits a second for each pixel', (frameRate, bits) => {
+    const source = sourceOf({
+      picture: { width: 3840, height: 2160 },
+      video: { bitrateBps: 60_000_000, frameRate },
+      sizeBytes: 452_000_000,
+    });
+    expect(plan('balanced', {}, source).video.to.bitrateBps).toBe(1280 * 720 * bits);
+  });
+});
+
+test('an estimate over the source says that the file grows, and not that there is little to save', () => {
+  expect(said('custom', { qualityPct: 100 })).toEqual([expect.stringContaining('larger')]);
 });
 
 test('resolutions above the source are not offered', () => {

@@ -1,7 +1,7 @@
-import { pictureNotices } from '../../src/utils/text/notices';
 import { clip, H264, picture, pixels, tone } from '../support/clips';
-import { compress } from '../support/compress';
+import { compress, noticesOf } from '../support/compress';
 import { edited, fileOf, joined } from '../support/editFile';
+import { expectSameTimes } from '../support/measure';
 
 const SMALL = '320x180';
 const seconds = stream => Number(stream.duration);
@@ -15,16 +15,18 @@ test.each([
   ['60/1', 'a.mkv'],
   ['1/2', 'a.mp4'],
 ])('a rate of %s in %s is kept', async (rate, name) => {
-  const { video, plan } = await compress(clip(name, picture(SMALL, rate), '-t 4', H264));
-  expect(video.avg_frame_rate).toBe(rate);
+  const source = clip(name, picture(SMALL, rate), '-t 4', H264);
+  const { video, ...job } = await compress(source);
+  expect(video.r_frame_rate).toBe(rate);
+  expectSameTimes(job.path, source);
   near(seconds(video), 4);
-  expect(pictureNotices(plan)).toEqual([]);
+  expect(noticesOf(job, 'change')).toEqual([]);
 });
 
 test.each([90, 240])('%d frames a second become 60, with a notice', async rate => {
-  const { video, plan } = await compress(clip('a.mp4', picture(SMALL, rate), '-t 1', H264));
+  const { video, ...job } = await compress(clip('a.mp4', picture(SMALL, rate), '-t 1', H264));
   expect(video).toMatchObject({ avg_frame_rate: '60/1', nb_frames: '60' });
-  expect(pictureNotices(plan)).toEqual([expect.stringContaining('60 frames')]);
+  expect(noticesOf(job, 'change')).toEqual([expect.stringContaining('60 frames')]);
 });
 
 test.each(['a.mp4', 'a.mkv'])('a variable rate in %s loses no frame', async name => {
@@ -38,7 +40,7 @@ test.each(['a.mp4', 'a.mkv'])('a variable rate in %s loses no frame', async name
     H264,
   );
   const { path, video } = await compress(source, { preset: 'high' });
-  expect(video.avg_frame_rate).toBe('30/1');
+  expectSameTimes(path, source);
   near(seconds(video), 100 / 30);
   expect(new Set(pixels(path, 'scale=1:1:flags=area,format=gray')).size).toBeGreaterThanOrEqual(22);
 });

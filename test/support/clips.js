@@ -57,5 +57,3 @@ export const pixels = (file, filters, more = '') =>
 
 export const meanDifference = (a, b) =>
   a.reduce((sum, value, i) => sum + Math.abs(value - b[i]), 0) / a.length;
-
-export const isFfmpeg7 = () => /libavformat +61\./.test(run('ffprobe', ['-version']));

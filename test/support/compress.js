@@ -8,6 +8,7 @@ import { produce } from '../../src/utils/media/job/produce';
 import { withKeyframes } from '../../src/utils/media/source/facts';
 import { planRequest } from '../../src/utils/media/tools/catalogue';
 import { settingsFor } from '../../src/utils/media/tools/compress';
+import { planNotices } from '../../src/utils/text/notices';
 import { digest, newFolder, probe } from './clips';
 
 export const desktop = createWorkshop('');
@@ -64,3 +65,9 @@ export const compress = (file, settings = {}, options = {}) =>
     { tool: 'compress', settings: { ...settingsFor('balanced'), ...settings } },
     options,
   );
+
+/** What Compress says of a plan beforehand: all of it, or the notices of one kind. */
+export const noticesOf = ({ source, plan }, kind) =>
+  planNotices('compress', source, plan)
+    .filter(notice => !kind || notice.kind === kind)
+    .map(notice => notice.text);

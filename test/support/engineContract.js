@@ -20,7 +20,7 @@ export function engineContract(workshopOf, addressOf) {
     expect(source).toMatchObject({
       durationMs: 2000,
       video: { frameRate: 30, picture: { width: 640, height: 360 } },
-      audio: { channels: 1 },
+      sounds: [{ channels: 1, plain: true }],
     });
   });
 
@@ -33,7 +33,7 @@ export function engineContract(workshopOf, addressOf) {
   });
 
   test('it refuses what is no video', async () => {
-    await expect(run(fileOf('a.mp4', 'text'))).rejects.toThrow("Can't read this video.");
+    await expect(run(fileOf('a.mp4', 'text'))).rejects.toMatchObject({ code: 'UNREADABLE' });
   });
 
   test('it compresses to the plan, with progress that ends at 1', async () => {
@@ -46,7 +46,11 @@ export function engineContract(workshopOf, addressOf) {
       H264,
       '-metadata creation_time=2021-03-04T05:06:07Z',
     );
-    const output = await run(source, { preset: 'max' }, { onProgress: f => fractions.push(f) });
+    const output = await run(
+      source,
+      { preset: 'max' },
+      { onProgress: ({ fraction }) => fractions.push(fraction) },
+    );
     expect(output.video).toMatchObject({ codec_name: 'h264', width: 854, nb_frames: '150' });
     expect(output.audio.codec_name).toBe('aac');
     expect(output.format.tags.creation_time).toMatch(/^2021-03-04T05:06:07/);
@@ -63,14 +67,22 @@ export function engineContract(workshopOf, addressOf) {
     const source = clip(AWKWARD, picture(), tone(), '-t 1', hlg, '-f mp4');
     const folder = newFolder();
     const { path, plan } = await run(source, {}, { folder, scratchStem: join(folder, AWKWARD) });
-    expect(plan.video.from.hdr).not.toBeNull();
+    expect(plan.video.from.picture.hdr).not.toBeNull();
     expect(pixels(path, 'scale=1:1,format=gray')).toHaveLength(30);
   });
 
   test('it makes an upright still', async () => {
     const input = addressOf(clip('a.mp4', '-display_rotation 90', ['-i', plainClip()], '-c copy'));
     const path = join(newFolder(), 'still.jpg');
-    await writeStill(workshopOf(), { input, source: await inspect(workshopOf(), input), path });
+    const source = await inspect(workshopOf(), input);
+    await writeStill(workshopOf(), {
+      input,
+      source,
+      atMs: 1000,
+      shortSide: 360,
+      exact: true,
+      path,
+    });
     expect(probe(path).video).toMatchObject({ codec_name: 'mjpeg', width: 360, height: 640 });
   });
 
@@ -80,7 +92,7 @@ export function engineContract(workshopOf, addressOf) {
   ])('a cancel %s stops FFmpeg and leaves no file', async (_, isTime) => {
     const folder = newFolder();
     const stop = new AbortController();
-    const onProgress = fraction => isTime(fraction) && setImmediate(() => stop.abort());
+    const onProgress = ({ fraction }) => isTime(fraction) && setImmediate(() => stop.abort());
     const job = run(largeClip(), {}, { folder, onProgress, signal: stop.signal });
     await expect(job).rejects.toMatchObject({ code: 'CANCELLED' });
     expect(ffmpegsUsing(folder)).toEqual([]);
@@ -92,7 +104,7 @@ export function engineContract(workshopOf, addressOf) {
     async () => {
       const folder = newFolder();
       symlinkSync('/dev/full', join(folder, 'out-0.mp4'));
-      await expect(run(plainClip(), {}, { folder })).rejects.toThrow('Not enough storage.');
+      await expect(run(plainClip(), {}, { folder })).rejects.toMatchObject({ code: 'NO_STORAGE' });
     },
   );
 }
