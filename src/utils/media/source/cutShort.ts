@@ -8,6 +8,8 @@ const LOOSE_SLACK = 1;
 const HOLE = 0.5;
 /** An MP4 in fragments announces each one before it is written. A recorder's are no longer than this. */
 const LONGEST_FRAGMENT = 10;
+/** MPEG-TS comes in packets of one of these sizes. */
+const TS_PACKET_BYTES = [188, 192, 204];
 
 /** `unfinished`: a recording that stated no length, and stops in the middle of a frame. */
 export type Ending = 'whole' | 'unfinished' | 'cut-short';
@@ -15,6 +17,10 @@ export type Ending = 'whole' | 'unfinished' | 'cut-short';
 function packetsEnd(report: Report): number {
   return Math.max(...report.streams.map(stream => report.timeline(stream).end));
 }
+
+/** MPEG-TS states no frame's size, so its reader passes a torn one without a word. */
+const endsInPacket = ({ reader, format }: Report): boolean =>
+  reader === 'mpegts' && TS_PACKET_BYTES.every(size => Number(format.size) % size > 0);
 
 /** Null where the file promises no length. */
 function breaksPromise(report: Report, tracks: Fields[]): boolean | null {
@@ -57,6 +63,7 @@ export function readEnding(report: Report, tracks: Fields[]): Ending {
   if (holed || broken || (torn && broken === false)) {
     return 'cut-short';
   }
-  const stops = torn || /partial file|File ended prematurely/.test(report.log);
+  const stops =
+    torn || endsInPacket(report) || /partial file|File ended prematurely/.test(report.log);
   return broken === null && stops ? 'unfinished' : 'whole';
 }
