@@ -20,6 +20,13 @@ export const encodingOf = (plan: Plan, video: VideoPlan, missed = false): Encodi
   missed,
 });
 
+/** Whether the route takes one pass at first, and two once it has missed the size. */
+export function gainsAPass(plan: Plan, { encoder }: Route): boolean {
+  const takesTwo = (missed: boolean) =>
+    !!plan.video && !!encoder?.twoPasses?.(encodingOf(plan, plan.video, missed));
+  return takesTwo(true) && !takesTwo(false);
+}
+
 export function copyRoutes(plan: Plan): Route[] {
   const route = (copiesSound: boolean) => ({ name: null, encoder: null, decoder: [], copiesSound });
   return plan.audio?.mayCopy ? [route(true), route(false)] : [route(false)];

@@ -1,5 +1,5 @@
 import { Failure } from '../failure';
-import { copyRoutes, routesFor, type Route } from '../ffmpeg/routes';
+import { copyRoutes, gainsAPass, routesFor, type Route } from '../ffmpeg/routes';
 import { aimLarger, aimLower, type Shot } from '../plan/aim';
 import type { Plan } from '../plan/plan';
 import { copiesFaithfully } from '../plan/planner';
@@ -62,10 +62,11 @@ export class Search {
   private async follow(route: Route): Promise<Candidate | null> {
     const shots: Shot[] = [];
     let plan: Plan | null = this.task.plan;
+    let missed = false;
     while (plan) {
-      const { verdict, sizeBytes, candidate } = await this.attempt(plan, route, shots.length > 0);
+      const { verdict, sizeBytes, candidate } = await this.attempt(plan, route, missed);
       if (verdict === 'good') {
-        const larger = route.encoder && shots.length === 0 && aimLarger({ plan, sizeBytes });
+        const larger = route.encoder && !missed && aimLarger({ plan, sizeBytes });
         const second = larger ? await this.attempt(larger, route, true) : null;
         return second?.verdict === 'good' ? second.candidate : candidate;
       }
@@ -73,8 +74,15 @@ export class Search {
       if (verdict === 'short' && (route.encoder ? !route.encoder.hardware : !plan.video)) {
         throw new Failure('INCOMPLETE', this.outcomes.at(-1)?.log);
       }
-      shots.push({ plan, sizeBytes });
-      plan = verdict === 'too-big' && route.encoder ? aimLower(shots) : null;
+      if (verdict !== 'too-big' || !route.encoder) {
+        return null;
+      }
+      // Two passes meet the rate that one missed. To lower it as well would starve the picture.
+      if (missed || plan.limitBytes !== null || !gainsAPass(plan, route)) {
+        shots.push({ plan, sizeBytes });
+        plan = aimLower(shots);
+      }
+      missed = true;
     }
     return null;
   }
