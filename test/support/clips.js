@@ -7,7 +7,7 @@ export const newFolder = () => mkdtempSync(join(process.env.TEST_FOLDER, 't-'));
 
 // Jest gives a test its own copy of the environment, which children do not see unless told.
 const run = (program, args) =>
-  execFileSync(program, args, { env: process.env, maxBuffer: 2 ** 30 });
+  execFileSync(program, args, { env: process.env, maxBuffer: 2 ** 30, stdio: 'pipe' });
 
 const words = part => (Array.isArray(part) ? part : part.split(' ').filter(Boolean));
 

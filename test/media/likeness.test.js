@@ -1,0 +1,87 @@
+import { clip, H264, picture } from '../support/clips';
+import { compress } from '../support/compress';
+import { worstLikeness } from '../support/measure';
+import { standIn, withFilter, workshopWith, X264 } from '../support/standIns';
+
+const SIZE = '320x180';
+const footage = (filters, options = '') =>
+  clip('a.mp4', picture(SIZE), `-t 3 -g 30 -vf ${filters}`, H264, options);
+
+// The test picture hardly changes by itself, so it is moved as a camera would move it.
+const PANNING = 'scroll=horizontal=0.004';
+
+const SPOILERS = [
+  ['grey', 'drawbox=c=gray:t=fill'],
+  ['black', 'drawbox=c=black:t=fill'],
+  ['black for its first second', "drawbox=c=black:t=fill:enable='lt(t,1)'"],
+  ['black from the middle on', "drawbox=c=black:t=fill:enable='gt(t,1.5)'"],
+  ['frozen', 'split[all][first];[all][first]freezeframes=first=1:last=999:replace=0'],
+  ['sheared', 'shear=shx=0.5'],
+  ['upside down', 'hflip,vflip'],
+  ['on its side', 'transpose,scale=320:180,setsar=1'],
+  ['mirrored', 'hflip'],
+  ['without colour', 'hue=s=0'],
+  ['with its colour planes swapped', 'swapuv'],
+];
+
+const spoiling = filter => standIn('spoiler', args => withFilter(args, filter));
+const spoilerOf = name => spoiling(SPOILERS.find(([each]) => each === name)[1]);
+
+describe('an encoder whose headers are right', () => {
+  let source;
+  beforeAll(() => (source = footage(PANNING)));
+
+  test('is used if its picture is right too', async () => {
+    const workshop = workshopWith(spoiling('null'), X264);
+    await compress(source, {}, { workshop });
+    expect(workshop.tried()).toEqual(['spoiler']);
+  });
+
+  test.each(SPOILERS)('gives way to the next if its picture is %s', async (_, filter) => {
+    const workshop = workshopWith(spoiling(filter), X264);
+    const { path } = await compress(source, {}, { workshop });
+    expect(workshop.tried()).toEqual(['spoiler', 'libx264']);
+    expect(worstLikeness(path, source)).toBeGreaterThan(0.9);
+  });
+
+  // The detail shows that FFmpeg ran to its end, and that the judge turned the file down for its picture.
+  test.each(SPOILERS)('is never called done if its picture is %s', async (_, filter) => {
+    const workshop = workshopWith(spoiling(filter));
+    await expect(compress(source, {}, { workshop })).rejects.toMatchObject({
+      code: 'ENCODER_UNAVAILABLE',
+      detail: expect.stringMatching(/^spoiled/),
+    });
+  });
+});
+
+const NIGHT = `${PANNING},lutyuv=y=16+(val-16)/6:u=128+(val-128)/6:v=128+(val-128)/6,noise=alls=5:allf=t`;
+
+test.each([
+  ['a dark clip', 'black', NIGHT],
+  ['a clip that fades in from black', 'black', `${PANNING},fade=in:0:20`],
+  ['a clip in which little moves', 'frozen', 'null'],
+])('%s is not let through %s', async (_, fault, filters) => {
+  const workshop = workshopWith(spoilerOf(fault), X264);
+  await compress(footage(filters), {}, { workshop });
+  expect(workshop.tried()).toEqual(['spoiler', 'libx264']);
+});
+
+const GRAIN = 'noise=alls=6:allf=t';
+const FLASHING = "negate=enable='mod(n,2)'";
+
+test.each([
+  ['dark', NIGHT, 30],
+  ['black', `drawbox=c=black:t=fill,${GRAIN}`, 30],
+  ['flat grey', `drawbox=c=gray:t=fill,${GRAIN}`, 30],
+  ['still', `loop=-1:1,${GRAIN}`, 30],
+  ['fading in and out', `${GRAIN},fade=in:0:30,fade=out:55:30`, 30],
+  ['flashing with each frame', `${GRAIN},${FLASHING}`, 30],
+  ['flashing faster than the output can show', `${GRAIN},${FLASHING}`, 120],
+  ['cutting to another scene at each keyframe', `${GRAIN},negate=enable='between(n,30,59)'`, 30],
+])('a clip that is really %s passes the look at once', async (_, filters, rate) => {
+  const workshop = workshopWith(X264);
+  const source = footage(`fps=${rate},${filters}`);
+  const { made, attempts } = await compress(source, {}, { workshop });
+  expect(made.copied).toBe(false);
+  expect(attempts).toBe(1);
+});

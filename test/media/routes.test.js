@@ -1,0 +1,164 @@
+import {
+  ANDROID_ENCODERS,
+  DESKTOP_ENCODERS,
+  IOS_ENCODERS,
+} from '../../src/utils/media/ffmpeg/encoders';
+import { routesFor } from '../../src/utils/media/ffmpeg/routes';
+import { estimatedBytes } from '../../src/utils/media/plan/estimate';
+import { planRequest } from '../../src/utils/media/tools/catalogue';
+import { settingsFor } from '../../src/utils/media/tools/compress';
+import { runArguments } from '../../src/utils/media/ffmpeg/arguments';
+import { clip, H264, picture, plainClip } from '../support/clips';
+import { compress } from '../support/compress';
+import { worstLikeness } from '../support/measure';
+import { runOf } from '../support/runs';
+import { sourceOf } from '../support/sources';
+import { failing, standIn, valueOf, withValue, workshopWith, X264 } from '../support/standIns';
+
+describe('the order of routes', () => {
+  function order(
+    encoders,
+    facts,
+    request = { tool: 'compress', settings: settingsFor('balanced') },
+  ) {
+    const plan = planRequest(sourceOf(facts), request);
+    return routesFor(plan, encoders).map(route => {
+      const [mode] = /\b[cv]br\b/.exec(runArguments(runOf(plan, route), 'in').join(' ')) ?? [];
+      const decoder = route.decoder.length > 0 && `${route.decoder.at(-1)} >`;
+      return [decoder, route.encoder?.name ?? 'copy', mode].filter(Boolean).join(' ');
+    });
+  }
+  const [VBR, CBR, SOFTWARE] = ['h264_mediacodec vbr', 'h264_mediacodec cbr', 'libopenh264'];
+  const UHD = { width: 3840, height: 2160 };
+
+  test.each([
+    ['1080p', {}, [VBR, CBR]],
+    [
+      "a bitrate under the system's floor",
+      { video: { bitrateBps: 2e6 }, sizeBytes: 17e6 },
+      [CBR, VBR],
+    ],
+    ['4K H.264', { picture: UHD }, [`h264_mediacodec > ${VBR}`, VBR, CBR]],
+    ['4K HEVC', { picture: UHD, video: { codec: 'hevc' } }, [`hevc_mediacodec > ${VBR}`, VBR, CBR]],
+    ['4K of ten bits', { picture: { ...UHD, pixelFormat: 'yuv420p10le' } }, [VBR, CBR]],
+    ['4K VP9', { picture: UHD, video: { codec: 'vp9' } }, [VBR, CBR]],
+  ])('on Android, for %s', (_, facts, hardware) => {
+    expect(order(ANDROID_ENCODERS, facts)).toEqual([...hardware, SOFTWARE]);
+  });
+
+  test('on iOS', () => {
+    expect(order(IOS_ENCODERS)).toEqual([
+      'videotoolbox > h264_videotoolbox',
+      'h264_videotoolbox',
+      SOFTWARE,
+    ]);
+  });
+
+  test('has copies first, and encoders behind them', () => {
+    const request = { tool: 'convert', settings: { container: 'mkv', mute: false, track: null } };
+    expect(order(DESKTOP_ENCODERS, {}, request)).toEqual(['copy', 'copy', 'libx264', SOFTWARE]);
+  });
+});
+
+describe('a route that failed', () => {
+  let source;
+  beforeAll(() => (source = plainClip('a.mp4', 1, '320x180')));
+  const job = async (workshop, settings) => {
+    await compress(source, settings, { workshop });
+    return workshop.tried();
+  };
+
+  test('is not tried again until the next launch', async () => {
+    const launch = () => workshopWith(standIn('broken', failing), standIn('sound'));
+    const workshop = launch();
+    expect(await job(workshop)).toEqual(['broken', 'sound']);
+    expect(await job(workshop)).toEqual(['sound']);
+    expect(await job(launch())).toEqual(['broken', 'sound']);
+  });
+
+  test('for its decoder leaves the encoder in use', async () => {
+    const decoder = () => ['-hwaccel', 'missing'];
+    const workshop = workshopWith(standIn('chip', undefined, { decoder }), X264);
+    expect(await job(workshop)).toEqual(['chip', 'chip']);
+    expect(await job(workshop)).toEqual(['chip']);
+  });
+
+  test('at one size is still tried at another', async () => {
+    const fussy = args => (valueOf(args, '-vf').includes('pad=320:180') ? failing(args) : args);
+    const workshop = workshopWith(standIn('fussy', fussy), X264);
+    expect(await job(workshop)).toEqual(['fussy', 'libx264']);
+    expect(await job(workshop, { preset: 'custom', targetShortSide: 144 })).toEqual(['fussy']);
+  });
+
+  test('where all others failed too is tried again, since the source may be at fault', async () => {
+    const misbehave = jest.fn(args => args).mockImplementationOnce(failing);
+    const workshop = workshopWith(standIn('chip', misbehave));
+    await expect(job(workshop)).rejects.toMatchObject({ code: 'ENCODER_UNAVAILABLE' });
+    expect(await job(workshop)).toEqual(['chip', 'chip']);
+  });
+});
+
+describe('a preset is no hard limit', () => {
+  const SOURCE_BPS = 1_000_000;
+  const steadyAt = bps =>
+    `-b:v ${bps} -minrate ${bps} -maxrate ${bps} -bufsize ${bps / 4} -nal-hrd cbr`;
+  /** Writes this share of the source's bitrate, whatever it is told. */
+  const deaf = (name, share) =>
+    standIn(name, undefined, { options: () => steadyAt(SOURCE_BPS * share).split(' ') });
+  let source;
+  beforeAll(() => {
+    source = clip(
+      'a.mp4',
+      picture('320x180'),
+      '-t 6 -vf noise=alls=8:allf=t',
+      H264,
+      steadyAt(SOURCE_BPS),
+    );
+  });
+
+  test('an encoder that overshoots is aimed lower, and then meets the estimate', async () => {
+    const generous = standIn('generous', args => withValue(args, '-b:v', bps => bps * 1.5));
+    const workshop = workshopWith(generous, X264);
+    const { sizeBytes, plan, made } = await compress(source, {}, { workshop });
+    expect(workshop.tried()).toEqual(['generous', 'generous']);
+    expect(sizeBytes).toBeLessThanOrEqual(estimatedBytes(plan) * 1.1);
+    expect(made.overEstimate).toBe(false);
+  });
+
+  test('one that cannot be aimed gives way, and is tried again for the next video', async () => {
+    const workshop = workshopWith(deaf('deaf', 0.8), X264);
+    for (let job = 0; job < 2; job += 1) {
+      expect((await compress(source, {}, { workshop })).made.overEstimate).toBe(false);
+      expect([...new Set(workshop.tried())]).toEqual(['deaf', 'libx264']);
+    }
+  });
+
+  test('when all overshoot, the smallest output is delivered and marked as over the estimate', async () => {
+    const workshop = workshopWith(deaf('first', 0.8), deaf('second', 0.65), deaf('third', 0.9));
+    const output = await compress(source, {}, { workshop });
+    expect(output.made).toMatchObject({ overEstimate: true, copied: false });
+    expect(output.sizeBytes / output.source.sizeBytes).toBeCloseTo(0.65, 1);
+  });
+
+  test('when all make the video larger, its own picture is delivered', async () => {
+    const output = await compress(source, {}, { workshop: workshopWith(deaf('deaf', 1.5)) });
+    expect(output.made.copied).toBe(true);
+    expect(output.sizeBytes).toBeLessThan(output.source.sizeBytes * 1.02);
+  });
+
+  test.each(['high', 'balanced', 'max'])(
+    'libopenh264 alone finishes a clip of a low bitrate on %s',
+    async preset => {
+      const starved = clip(
+        'a.mp4',
+        picture(),
+        '-t 5 -vf scroll=h=0.003 -c:v libx264 -preset veryfast -b:v 300k',
+      );
+      const workshop = workshopWith(DESKTOP_ENCODERS.find(({ name }) => name === 'libopenh264'));
+      const output = await compress(starved, { preset }, { workshop });
+      expect(output.video.nb_frames).toBe('150');
+      expect(output.sizeBytes).toBeLessThan(output.source.sizeBytes * 1.02);
+      expect(worstLikeness(output.path, starved)).toBeGreaterThan(0.8);
+    },
+  );
+});
