@@ -28,6 +28,7 @@ const imports = (folder, allowed, never = []) => ({
 });
 
 const STORE_OR_NAVIGATION = ['react-redux', 'redux*', '@reduxjs/*', '@react-navigation/*'];
+const NOT_PURE = [...NATIVE_OR_UI, ...STORE_OR_NAVIGATION];
 
 module.exports = [
   { ignores: ['android', 'ios', 'dist', 'vendor'] },
@@ -53,7 +54,10 @@ module.exports = [
     },
   },
 
-  imports('src/utils/media', [], [...NATIVE_OR_UI, ...STORE_OR_NAVIGATION]),
+  imports('src/utils/media', [], [...NOT_PURE, '**/text/*']),
+  // What comes out is decided without knowing how.
+  imports('src/utils/media/{source,plan,tools}', [], [...NOT_PURE, '**/text/*', '**/ffmpeg/*', '**/job/*']),
+  imports('src/utils/text', [], NOT_PURE),
   imports('src/utils/device', [], STORE_OR_NAVIGATION),
   imports('src/store', ['device/types'], ['react-native', '@react-navigation/*']),
   imports('src/components', [], STORE_OR_NAVIGATION),
@@ -62,7 +66,7 @@ module.exports = [
   // desktop/web is the page that starts the app, and no part of the host.
   { ...imports('desktop', ['device/types'], NATIVE_OR_UI), ignores: ['desktop/web/**'] },
   {
-    files: ['src/utils/media/**'],
+    files: ['src/utils/{media,text}/**'],
     rules: {
       'no-restricted-globals': [
         'error',
