@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Picked, PickedVideo } from '../utils/device/types';
 import type { FailureCode } from '../utils/media/failure';
+import { whyNoPicture } from '../utils/media/plan/planner';
 import { withKeyframes, type Facts } from '../utils/media/source/facts';
 import type { Tool, ToolRequest } from '../utils/media/tools/catalogue';
 import type { RootState } from './types';
@@ -44,7 +45,7 @@ export const itemOf = (picked: Picked): Item =>
 /** What no setting can mend. One video with no sound is let through, since its form says so. */
 function refusalBy({ tool, items }: OpenDraft, source: Facts): FailureCode | null {
   if (tool !== 'audio') {
-    return source.video ? null : 'NO_PICTURE';
+    return source.video ? null : whyNoPicture(source);
   }
   if (items.length === 1 || source.sounds.length > 0) {
     return null;

@@ -1,7 +1,8 @@
 import { clip, ffmpeg, H264, picture, tone } from '../support/clips';
 import { compress, noticesOf } from '../support/compress';
-import { cut, fileOf } from '../support/editFile';
+import { cut, edited, fileOf } from '../support/editFile';
 import { frameTimes } from '../support/measure';
+import { packets } from '../support/tools';
 
 let footage;
 beforeAll(() => {
@@ -28,6 +29,13 @@ describe.each([
       expect(noticesOf(output, 'change')).toEqual([expect.stringContaining('cut off')]);
     },
   );
+
+  test('and stops inside a frame does not show that one', async () => {
+    const whole = recorded();
+    const { pos, size } = packets(whole)[100];
+    const output = await compress(edited(whole, bytes => bytes.subarray(0, +pos + (size >> 1))));
+    expect(output.video.nb_frames).toBe('100');
+  });
 
   test('and is whole gets no notice', async () => {
     const output = await compress(recorded());

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { MP3_BITRATES_KBPS } from '../../src/utils/media/tools/audio';
 import { clip, H264, picture, tone } from '../support/clips';
+import { compress } from '../support/compress';
 import { edited, zeroed } from '../support/editFile';
 import {
   BEEPS,
@@ -70,6 +71,15 @@ test('the picture is never decoded, so ruined frames are no hindrance', async ()
   });
   const { path, attempts } = await mp3(ruined);
   expect([attempts, beepTimes(path)]).toEqual([1, inStep([0.5, 1.5, 2.5])]);
+});
+
+test('nor is a picture in a codec that FFmpeg does not know', async () => {
+  const unknown = edited(markedClip('a.mov', '-t 2', H264), bytes => {
+    bytes.write('zzzz', bytes.lastIndexOf('avc1'));
+    return bytes;
+  });
+  expect(beepTimes((await mp3(unknown)).path)).toEqual(inStep([0.5, 1.5]));
+  await expect(compress(unknown)).rejects.toMatchObject({ code: 'UNREADABLE' });
 });
 
 test.each(['a.m4a', 'a.wav', 'a.mp3', 'a.ogg', 'a.flac'])(

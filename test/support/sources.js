@@ -69,6 +69,7 @@ export function sourceOf({
     clock: { originMs: 0, seeking: 'index', broadcast: false, longestPauseMs: 0, ...clock },
     video: video === null ? null : videoOf(durationMs, picture, video),
     sounds: sounds.map((each, i) => soundOf(durationMs, each, i)),
+    pictureUnreadable: false,
     soundUnreadable: false,
     streams: sounds.length + (video === null ? 0 : 1),
     ...rest,

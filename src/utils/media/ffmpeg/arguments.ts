@@ -18,12 +18,18 @@ function damageLimit(lengthMs: number, leadInMs = 0): string[] {
   return ['-max_error_rate', share.toFixed(3)];
 }
 
+/** A broadcast file's reader cannot tell that its last packet is torn. This marks it, and drops it. */
+const DROP_LAST_PACKET =
+  'setts=pts=PTS:dts=DTS:duration=if(eq(NEXT_DTS\\,NOPTS)\\,1\\,DURATION),noise=drop=eq(duration\\,1)';
+
 function decoding({ plan, route }: Run, { from, to }: VideoPlan): string[] {
+  const { unfinished, clock } = plan.source;
   return [
     ...damageLimit(pictureMs(plan), from.leadInMs),
     // Handing a small picture out to many threads costs more than it saves.
     ...(shortSide(to) <= 720 ? ['-filter_threads', '2'] : []),
     ...route.decoder,
+    ...(unfinished && clock.broadcast && !plan.span ? ['-bsf:v', DROP_LAST_PACKET] : []),
     // Smoothing frames that no other frame builds on is wasted when they are shrunk anyway.
     ...(from.picture.width / to.width >= 1.4 ? ['-skip_loop_filter:v', 'noref'] : []),
     ...ownRotation(from.picture),

@@ -1,4 +1,4 @@
-import { Failure, WontFit } from '../failure';
+import { Failure, WontFit, type FailureCode } from '../failure';
 import { FORMATS } from '../formats';
 import { endMs, isTurned, type Facts, type VideoTrack } from '../source/facts';
 import { fitSize } from './bits';
@@ -9,12 +9,15 @@ import { planSound } from './sound';
 import { checkedSpan, keyframeAt, lengthMs, MIN_SPAN_MS } from './span';
 import type { PictureWish, Wish } from './wish';
 
+export const whyNoPicture = (facts: Facts): FailureCode =>
+  facts.pictureUnreadable ? 'UNREADABLE' : 'NO_PICTURE';
+
 /** The picture of a video that a tool needs one from. */
-export function pictureOf({ video }: Facts): VideoTrack {
-  if (!video) {
-    throw new Failure('NO_PICTURE');
+export function pictureOf(facts: Facts): VideoTrack {
+  if (!facts.video) {
+    throw new Failure(whyNoPicture(facts));
   }
-  return video;
+  return facts.video;
 }
 
 /** Whether a copy of the picture would show what the source shows, and nothing else. */

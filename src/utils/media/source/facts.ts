@@ -111,6 +111,8 @@ export const FactsSchema = v.strictObject({
   video: v.nullable(VideoTrackSchema),
   /** The sound tracks that can be decoded. */
   sounds: v.array(AudioTrackSchema),
+  /** There is footage, but no decoder for it. */
+  pictureUnreadable: v.boolean(),
   /** There is sound, but no track of it can be decoded. */
   soundUnreadable: v.boolean(),
   /** Tracks of every kind, subtitles and data too. */

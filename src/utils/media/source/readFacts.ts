@@ -74,6 +74,7 @@ export function readFacts(report: Report): Facts {
     clock: readClock(report, streams),
     video,
     sounds,
+    pictureUnreadable: streams.pictureUnreadable,
     soundUnreadable: streams.soundUnreadable,
     streams: report.streams.length,
   };

@@ -25,7 +25,7 @@ function causeInLog(log: string): FailureCode {
 
 /** Throws what the header alone shows cannot be used. */
 export function refuseByHeader(report: Report, streams: Streams): void {
-  const { video, sounds, pictureUnreadable } = streams;
+  const { video, sounds } = streams;
   if (report.encrypted || report.log.includes('DRM protected')) {
     throw new Failure('DRM', report.log);
   }
@@ -34,7 +34,7 @@ export function refuseByHeader(report: Report, streams: Streams): void {
     throw new Failure('PHOTO');
   }
   const main = video ?? sounds[0];
-  if (!main || pictureUnreadable) {
+  if (!main) {
     throw new Failure(causeInLog(report.log), report.log);
   }
   if (main.dv_profile === '5' || main.dv_bl_signal_compatibility_id === '0') {
