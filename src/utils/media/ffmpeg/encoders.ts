@@ -44,11 +44,10 @@ export const isScarce = ({ from, to }: Pick<Encoding, 'from' | 'to'>): boolean =
 
 function x264Effort(encoding: Encoding): string[] {
   const { from, to } = encoding;
-  // Where decoding is most of the work, a thorough search costs little.
-  const hasTime = pixels(to) * 5 < pixels(from.picture);
   if (isScarce(encoding) || isUneven(from)) {
     return [
-      ...['-preset', hasTime ? 'faster' : 'veryfast'],
+      // Where decoding is most of the work, a thorough search costs little.
+      ...['-preset', pixels(to) * 5 < pixels(from.picture) ? 'faster' : 'veryfast'],
       // A search that follows the slope gets lost in scrolling text, where each line is like the next.
       ...(isUneven(from) ? ['-me_method', 'umh', '-me_range', '48'] : []),
     ];
@@ -56,16 +55,7 @@ function x264Effort(encoding: Encoding): string[] {
   // With a short look-ahead, finer blocks and fixed B-frames, superfast comes close to veryfast's
   // picture in half its time. Keeping faint detail, which there are bits for, closes the gap.
   return [
-    ...[
-      '-preset',
-      'superfast',
-      '-mbtree',
-      '1',
-      '-rc-lookahead',
-      '10',
-      '-subq',
-      hasTime ? '2' : '1',
-    ],
+    ...['-preset', 'superfast', '-mbtree', '1', '-rc-lookahead', '10'],
     ...['-partitions', 'p8x8,b8x8,i8x8,i4x4', '-bf', '1', '-b_strategy', '0', '-weightp', '0'],
     ...['-aq-mode', '2', '-x264-params', 'dct-decimate=0:deadzone-inter=16:deadzone-intra=9'],
   ];

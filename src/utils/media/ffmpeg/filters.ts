@@ -1,9 +1,12 @@
 import type { Colour, Orientation, Picture, Size } from '../source/facts';
 import { toneMapFilters } from './toneMap';
 
+/** As sharp as Lanczos, with two thirds of its taps. */
+const SHARP_CUBIC = 'bicubic:param0=-0.2:param1=0.8';
+
 export interface PictureChange extends Size {
   from: Picture;
-  /** Lanczos unless given. Plain averaging is cheaper, and softer. */
+  /** Plain averaging is cheaper than the usual scaler, and softer. */
   scaler?: 'area';
 }
 
@@ -75,7 +78,7 @@ export function pictureFilters(
     orientation.transposed ? { width: height, height: width } : { width, height };
   const { width, height } = stored(change);
   const size = scaleInto(width, height, stored(from).width / stored(from).height);
-  const scale = `${size}:flags=${change.scaler ?? 'lanczos'}:out_range=tv`;
+  const scale = `${size}:flags=${change.scaler ?? SHARP_CUBIC}:out_range=tv`;
   const pad = `pad=${width}:${height}:-1:-1`;
   const format = `format=${pixelFormat}`;
   const resize = hdr
