@@ -56,7 +56,11 @@ module.exports = [
 
   imports('src/utils/media', [], [...NOT_PURE, '**/text/*']),
   // What comes out is decided without knowing how.
-  imports('src/utils/media/{source,plan,tools}', [], [...NOT_PURE, '**/text/*', '**/ffmpeg/*', '**/job/*']),
+  imports(
+    'src/utils/media/{source,plan,tools}',
+    [],
+    [...NOT_PURE, '**/text/*', '**/ffmpeg/*', '**/job/*'],
+  ),
   imports('src/utils/text', [], NOT_PURE),
   imports('src/utils/device', [], STORE_OR_NAVIGATION),
   imports('src/store', ['device/types'], ['react-native', '@react-navigation/*']),

@@ -33,7 +33,9 @@ describe.each([
   test('and stops inside a frame does not show that one', async () => {
     const whole = recorded();
     const { pos, size } = packets(whole)[100];
-    const output = await compress(edited(whole, bytes => bytes.subarray(0, +pos + (size >> 1))));
+    const output = await compress(
+      edited(whole, bytes => bytes.subarray(0, +pos + Math.floor(size / 2))),
+    );
     expect(output.video.nb_frames).toBe('100');
   });
 

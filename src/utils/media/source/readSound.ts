@@ -26,7 +26,7 @@ function isGapless(report: Report, stream: Fields, track: Track): boolean {
   const steps = times.map((time, i) => time - (times[i - 1] ?? time)).sort((a, b) => a - b);
   const rate = Number(stream.sample_rate);
   const grain = GRAINS[track.codec] ?? NaN;
-  const grains = Math.round(((steps[steps.length >> 1] ?? 0) * rate) / grain);
+  const grains = Math.round(((steps[Math.floor(steps.length / 2)] ?? 0) * rate) / grain);
   const packetMs = (grains * grain * 1000) / rate;
   const surplusMs = (packetCount(report, stream) ?? NaN) * packetMs - track.durationMs;
   return surplusMs > -ON_TIME_MS && surplusMs < SPARE_PACKETS * packetMs;
