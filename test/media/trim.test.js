@@ -20,7 +20,7 @@ import {
 } from '../support/tools';
 import { clip, H264, picture } from '../support/clips';
 import { compress, desktop } from '../support/compress';
-import { zeroed } from '../support/editFile';
+import { joined, zeroed } from '../support/editFile';
 import { frameNumbers, range } from '../support/forms';
 
 const B_FRAMES =
@@ -160,6 +160,19 @@ test.each([
     expectClean(result, range(Math.round(start * 30), Math.round(end * 30)), beeps);
   },
 );
+
+test.each([
+  ['far from any keyframe', source => source],
+  ['whose clock later jumps', source => joined('b.ts', [source, source])],
+])('in a TS, a cut that is over ten seconds in and %s has the right frames', async (_, change) => {
+  const source = clip(
+    'a.ts',
+    ['-stream_loop', '2', '-i', plain],
+    `-vf setpts=N/30/TB ${H264} -g 900 -an`,
+  );
+  const result = await trim(change(source), seconds(14, 15));
+  expect(frameNumbers(result.path)).toEqual(frameNumbers(source).slice(420, 450));
+});
 
 describe('where a frame stays from 2 s to 5 s', () => {
   let source;

@@ -13,6 +13,9 @@ const GLIMPSE_VIA_SIDE = 144;
 /** A seek to just before an open keyframe lands on it, from where those frames cannot be decoded. */
 const OPEN_GROUP_MS = 280;
 
+/** Someone is waiting for a still. */
+const STILL_REACH_MS = 20_000;
+
 export interface FrameAt {
   source: FileFacts;
   video: VideoTrack;
@@ -25,13 +28,28 @@ interface Take {
   filters: string[];
   count: number;
   exact: boolean;
+  /** How far back decoding may begin. */
+  reachMs: number;
+}
+
+const keyframeBefore = (video: VideoTrack, atMs: number) =>
+  Math.max(...video.keyframesMs.filter(ms => ms <= atMs));
+
+/** Where to seek to, so that the seek does not land past `atMs`. */
+function approachFrom(video: VideoTrack, atMs: number, reachMs: number): number {
+  const keyMs = keyframeBefore(video, atMs);
+  if (atMs - keyMs < OPEN_GROUP_MS) {
+    return atMs;
+  }
+  // With B-frames, the keyframe after a pause is filed under the time before it.
+  return video.hasPauses ? Math.max(keyMs + 1, atMs - reachMs, 0) : atMs - OPEN_GROUP_MS;
 }
 
 function frameArguments(frame: FrameAt, url: string, take: Take): string[] {
   const { filters, count, exact } = take;
   const { source, video, atMs } = frame;
-  const onKeyframe = video.keyframesMs.some(ms => ms <= atMs && atMs - ms < OPEN_GROUP_MS);
-  const fromMs = exact && !onKeyframe ? atMs - OPEN_GROUP_MS : atMs;
+  const onKeyframe = atMs - keyframeBefore(video, atMs) < OPEN_GROUP_MS;
+  const fromMs = exact ? approachFrom(video, atMs, take.reachMs) : atMs;
   const seekMs = fromMs > video.startMs + 5 ? seekFor(source, video, fromMs) : 0;
   const chain = [...ownClock(source, video, atMs), ...filters];
   return [
@@ -68,7 +86,7 @@ export function stillArguments(
     'scale=out_range=pc:out_color_matrix=bt601',
   ];
   return [
-    ...frameArguments(frame, url, { filters, count: 1, exact }),
+    ...frameArguments(frame, url, { filters, count: 1, exact, reachMs: STILL_REACH_MS }),
     ...['-q:v', '3', '-f', 'mjpeg', `file:${frame.path}`],
   ];
 }
@@ -87,7 +105,7 @@ export function glimpseArguments(
     `lutyuv=y=${level}:u=${level}:v=${level}`,
   ];
   return [
-    ...frameArguments(frame, url, { filters, count: run.count, exact: true }),
+    ...frameArguments(frame, url, { filters, count: run.count, exact: true, reachMs: Infinity }),
     '-f',
     'rawvideo',
     `file:${frame.path}`,

@@ -43,27 +43,36 @@ export interface Reading {
 }
 
 /** Opens the input for ffmpeg, on the timeline that the facts use. */
-export function readingArguments(
-  { source, tracks, seekMs, originMs }: Reading,
-  url: string,
-): string[] {
-  const { broadcast, longestPauseMs } = source.clock;
+export function readingArguments(reading: Reading, url: string): string[] {
+  const { source, tracks, seekMs } = reading;
+  const { broadcast, seeking, longestPauseMs } = source.clock;
   // FFmpeg starts a broadcast file's clock with the first track that is used.
   const zeroMs = broadcast ? Math.max(seekMs, Math.min(...tracks.map(t => t.startMs))) : seekMs;
+  const offsetMs = zeroMs - (seeking === 'none' ? 0 : reading.originMs);
+  // It takes a gap of over ten seconds for a jump, and closes it in that track alone. So too an offset.
+  const gapMs = broadcast ? Math.max(longestPauseMs, Math.abs(offsetMs) + 5000) : 0;
   return [
-    // It takes a gap of over ten seconds for a jump, and closes it in that track alone.
-    ...(longestPauseMs > 9000 ? ['-dts_delta_threshold', seconds(longestPauseMs + 1000)] : []),
-    ...(source.unfinished ? ['-fflags', '+discardcorrupt'] : []),
+    ...(gapMs > 9000 ? ['-dts_delta_threshold', seconds(gapMs + 1000)] : []),
+    ...(source.unfinished && !broadcast ? ['-fflags', '+discardcorrupt'] : []),
     ...(seekMs > 0 ? ['-noaccurate_seek', '-ss', seconds(seekMs)] : []),
-    ...(zeroMs === originMs ? [] : ['-itsoffset', seconds(zeroMs - originMs)]),
+    ...(offsetMs === 0 ? [] : ['-itsoffset', seconds(offsetMs)]),
     ...inputArguments(url),
   ];
 }
 
-/** FFmpeg ignores `-itsoffset` on a bare video stream, which has no clock. This filter does its work. */
-export function ownClock({ clock }: FileFacts, video: VideoTrack, originMs: number): string[] {
-  const firstMs = video.startMs + video.leadInMs - originMs;
-  return clock.seeking === 'none' && !clock.broadcast && originMs > 0
-    ? [`setpts=PTS-STARTPTS+${seconds(firstMs)}/TB`]
-    : [];
+/**
+ * Where there is no seeking, a filter moves the origin. FFmpeg ignores `-itsoffset` on a bare stream,
+ * which has no clock, and undoes it on a clock that jumps.
+ */
+export function ownClock(
+  { clock }: FileFacts,
+  video: VideoTrack | null,
+  originMs: number,
+): string[] {
+  if (clock.seeking !== 'none' || originMs === 0) {
+    return [];
+  }
+  const bare =
+    video && !clock.broadcast ? `-STARTPTS+${seconds(video.startMs + video.leadInMs)}/TB` : '';
+  return [`${video ? 'setpts' : 'asetpts'}=PTS${bare}-${seconds(originMs)}/TB`];
 }

@@ -11,15 +11,21 @@ import type { Run } from './run';
 
 /** x264 counts in whole kbps. */
 const MIN_BITRATE_BPS = 2000;
+/** More would mark the output with a level that some players refuse. */
+const MAX_RAISED_BPS = 50_000_000;
 /** In a shorter video the judge's frames are quick to reach, and an extra keyframe is dear. */
 const KEYED_FROM_MS = { plentiful: 8000, scarce: 60_000 };
 /** A frame this long that runs past the end would make the output seem too long. */
 const LONG_FRAME_MS = 50;
 
-/** Makes the last frame last until the end, whatever its own duration. It has to be the last packet. */
+/**
+ * Makes the last packet last until the end, whatever its own duration, and no other past it: an MP4
+ * with B-frames gives a pause's length to a frame after the pause.
+ */
 function holdLastFrame({ stretch }: Run, { from }: VideoPlan): string[] {
   const end = `${seconds(stretch.endMs - stretch.originMs)}/TB`;
-  const duration = `if(eq(NEXT_PTS\\,NOPTS)\\,max(1\\,${end}-PTS)\\,DURATION)`;
+  const left = `max(1\\,${end}-PTS)`;
+  const duration = `if(eq(NEXT_PTS\\,NOPTS)\\,${left}\\,min(DURATION\\,${left}))`;
   return from.hasPauses || 1000 / from.frameRate > LONG_FRAME_MS
     ? [`setts=pts=PTS:dts=DTS:duration=${duration}`]
     : [];
@@ -44,7 +50,9 @@ export function copiedPicture(run: Run, video: VideoPlan): string[] {
             keepBetween(-SAME_FRAME_MS, stretch.lastMs - stretch.originMs + SAME_FRAME_MS / 2),
             ...holdLastFrame(run, video),
           ]
-        : [],
+        : FORMATS[plan.container].hasIndex
+          ? []
+          : holdLastFrame(run, video),
     ),
     // Apple's players open HEVC only under this tag. FFmpeg counts Dolby Vision's box as unofficial.
     ...(apple ? ['-tag:v', 'hvc1', '-strict', 'unofficial'] : []),
@@ -85,6 +93,15 @@ function timeBase({ plan }: Run, video: VideoPlan): string {
   return 'filter';
 }
 
+/** An encoder does not know how long the last frame will be held, and would leave that time's bits unspent. */
+function askedBps({ stretch }: Run, { from, to }: VideoPlan): number {
+  const seenMs = stretch.lastMs - stretch.originMs + 1000 / from.frameRate;
+  const held = from.hasPauses
+    ? (stretch.endMs - stretch.originMs) / Math.max(1000 / from.frameRate, seenMs)
+    : 1;
+  return Math.max(MIN_BITRATE_BPS, to.bitrateBps, Math.min(MAX_RAISED_BPS, to.bitrateBps * held));
+}
+
 /** Whether the output gets a keyframe wherever the judge will look. */
 export const isKeyed = ({ stretch }: Pick<Run, 'stretch'>, video: VideoPlan): boolean =>
   !isStill(video.from) &&
@@ -102,7 +119,7 @@ export function encodedPicture(run: Run, video: VideoPlan, encoder: Encoder): st
   return [
     ...['-map', `0:${from.index}`, '-vf', filters.join(',')],
     ...['-fps_mode', 'vfr', '-enc_time_base:v', timeBase(run, video)],
-    ...['-c:v', encoder.name, '-b:v', String(Math.max(MIN_BITRATE_BPS, Math.round(to.bitrateBps)))],
+    ...['-c:v', encoder.name, '-b:v', String(Math.round(askedBps(run, video)))],
     ...encoder.options(encodingOf(plan, video, run.missed)),
     ...(isKeyed(run, video) && keyTimes.length > 0
       ? ['-force_key_frames', keyTimes.join(',')]

@@ -1,12 +1,14 @@
 import type { AudioCodec } from '../formats';
 import type { AudioPlan } from '../plan/plan';
 import type { AudioTrack } from '../source/facts';
-import { seconds } from './input';
+import { ownClock, seconds } from './input';
 import { keepBetween } from './picture';
 import type { Run } from './run';
 
 /** Less than a frame of AAC. */
 const ON_TIME_MS = 20;
+/** Other decoders, such as Windows Media's, swallow their first packets. */
+const STARTS_AS_STATED = /^(aac|mp3|opus|e?ac3|flac|alac|pcm_.*)$/;
 /** A lossy encoder's peaks pass its input's by a little. */
 const HEADROOM = 0.89;
 
@@ -39,9 +41,11 @@ function trackFilters({ plan, stretch, sound }: Run, track: AudioTrack, { to }: 
   const firstChannels =
     mono || track.layout === 'ambisonic' ? 'pan=mono|c0=c0' : 'pan=stereo|c0=c0|c1=c1';
   return [
-    ...(plan.span ? ['atrim=start=0'] : []),
+    ...(plan.span ? [...ownClock(plan.source, null, stretch.originMs), 'atrim=start=0'] : []),
     ...(track.layout === 'speakers' ? [] : [firstChannels]),
-    ...(plan.span || byMs > ON_TIME_MS ? startAtZero(byMs) : []),
+    ...(plan.span || byMs > ON_TIME_MS || !STARTS_AS_STATED.test(track.codec)
+      ? startAtZero(byMs)
+      : []),
     // Fills gaps with silence, since many players count samples. Unscaled, a mix of speakers clips.
     `aresample=${to.sampleRate}:async=1:min_hard_comp=0.04:ochl=${mono ? 'mono' : 'stereo'}` +
       (track.channels > to.channels ? `:rematrix_maxval=${track.channels > 2 ? HEADROOM : 1}` : ''),

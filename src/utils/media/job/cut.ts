@@ -73,16 +73,20 @@ export async function surveySpan(reader: Reader, plan: Plan, span: Span): Promis
   const { source } = plan;
   const video = plan.video?.from ?? null;
 
-  async function from(seekMs: number): Promise<Survey> {
+  async function from(seekMs: number, marginMs = MARGIN_MS): Promise<Survey> {
     const cutter = video && new Cutter(video, span);
     const soundsAt = new Map<number, number>();
-    await readPackets(reader, source, seekMs, span.endMs + MARGIN_MS, (index, ms, frame) => {
+    await readPackets(reader, source, seekMs, span.endMs + marginMs, (index, ms, frame) => {
       if (index === video?.index) {
         cutter?.add(ms, frame);
       } else if (ms >= span.startMs && !soundsAt.has(index)) {
         soundsAt.set(index, ms);
       }
     });
+    // Slow frames are stored many seconds out of order, and the probe stops at the first late one.
+    if (cutter && !cutter.isPastEnd && span.endMs + marginMs < source.durationMs) {
+      return from(seekMs, marginMs * 8);
+    }
     const starts = plan.audio?.from.map(({ index }) => soundsAt.get(index) ?? span.endMs) ?? [];
     return { seekMs, cut: cutter && cutter.finish(), soundByMs: Math.max(span.startMs, ...starts) };
   }

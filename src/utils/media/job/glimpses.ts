@@ -11,6 +11,8 @@ import { settleAll, supervise } from './supervise';
 
 /** A file that cannot be sought in is decoded from its start, so only this much of it is looked at. */
 const UNSOUGHT_MS = 10_000;
+/** Where FFmpeg joins two clocks depends a little on whether it reads the sound too. */
+const JOIN_DRIFT_MS = 400;
 
 /** The first frame, and later ones on the source's keyframes where it has some: those are quick to decode. */
 export function momentsOf(
@@ -75,14 +77,16 @@ function slackMs({ plan, video }: Looking): number {
 export function glimpseSource(reader: Reader, looking: Looking): Promise<Glimpse[][]> {
   const { plan, video, momentsMs, scratchStem, tablePath } = looking;
   const stepMs = Math.max(4, 1000 / video.from.frameRate / 2);
-  const count = 1 + Math.ceil((2.5 * slackMs(looking)) / stepMs);
+  const { broadcast, seeking } = plan.source.clock;
+  const driftMs = broadcast && seeking === 'none' ? JOIN_DRIFT_MS : 0;
+  const count = 1 + Math.ceil((2.5 * slackMs(looking) + 2 * driftMs) / stepMs);
   return settleAll(
     momentsMs.map((ms, i) => {
       const path = `${scratchStem}-source-${i}.txt`;
       const frame = {
         source: plan.source,
         video: video.from,
-        atMs: ms + SAME_FRAME_MS,
+        atMs: Math.max(0, ms - driftMs) + SAME_FRAME_MS,
         path,
         tablePath,
       };
@@ -109,7 +113,8 @@ export async function glimpseOutput(
   const frames = momentsMs.map((ms, i) => {
     const frame = {
       source: output,
-      video: { ...video, keyframesMs },
+      // What we encode has no B-frames beside a pause, and so needs no care in seeking.
+      video: { ...video, keyframesMs, hasPauses: video.hasPauses && looking.video.mayCopy },
       atMs: ms + shiftMs,
       path: `${scratchStem}-output-${i}.txt`,
       tablePath,

@@ -7,6 +7,8 @@ import { keyframeAt, SAME_FRAME_MS, type Span } from './span';
 
 /** A copy may end this many frames before the span does. */
 const MOST_FRAMES_EARLY = 3;
+/** No more later frames than this are stored before an earlier one. */
+const MOST_FRAMES_AHEAD = 6;
 /** A span moves back to the start of the frame on screen, unless that is further than this. */
 const SNAP_MS = 50;
 
@@ -38,7 +40,9 @@ export class Cutter {
   private shown: { ms: number; size: number } | null = null;
   private keyframe: { ms: number; size: number } | null = null;
   private readonly later = { count: 0, bytes: 0, firstMs: Infinity, lastMs: -Infinity };
-  private readonly copied = { count: 0, lastMs: -Infinity, closed: false };
+  private readonly copied = { count: 0, lastMs: -Infinity };
+  private framesAfter = 0;
+  private unsure = false;
   private readonly keyframes = new Spread();
   private readonly copyFromMs: number;
 
@@ -49,14 +53,20 @@ export class Cutter {
     this.copyFromMs = keyframeAt(video, span.startMs) ?? Infinity;
   }
 
-  add(ms: number, { size, key }: Packet): void {
+  /** Whether so many later frames have come that none of the span's can follow. */
+  get isPastEnd(): boolean {
+    return this.framesAfter >= MOST_FRAMES_AHEAD;
+  }
+
+  add(ms: number, { size, key, unsure }: Packet): void {
     const { later, copied, span } = this;
+    this.unsure ||= unsure;
     if (ms >= span.endMs - SAME_FRAME_MS) {
       // Any frame within the span that is stored after this one needs it.
-      copied.closed = true;
+      this.framesAfter += 1;
       return;
     }
-    if (!copied.closed && ms > this.copyFromMs - SAME_FRAME_MS) {
+    if (this.framesAfter === 0 && ms > this.copyFromMs - SAME_FRAME_MS) {
       copied.count += 1;
       copied.lastMs = Math.max(copied.lastMs, ms);
     }
@@ -85,6 +95,7 @@ export class Cutter {
     const lastMs = Math.max(firstMs, later.lastMs);
     const frames = later.count + (shown ? 1 : 0);
     const counts =
+      !this.unsure &&
       video.timed &&
       showsEachPacket(video.codec) &&
       video.picture.scan === 'progressive' &&

@@ -66,7 +66,8 @@ export function largestAcceptedBytes(plan: Plan): number {
   const promised = estimatedBytes(plan) * OVERSHOOT_FACTOR;
   const settling = planDurationMs(plan) < SETTLED_MS ? bytes(videoBps(plan), 1000) : 0;
   // What was promised to be smaller than its source has to be.
-  const source = estimatedBytes(plan) < plan.source.sizeBytes ? plan.source.sizeBytes : Infinity;
+  const source =
+    estimatedBytes(plan) < plan.source.sizeBytes * 0.95 ? plan.source.sizeBytes : Infinity;
   return plan.limitBytes ?? Math.min(promised + settling, source);
 }
 

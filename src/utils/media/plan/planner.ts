@@ -69,12 +69,17 @@ function raisedTo(plan: Plan, leastBytes: number): Plan {
 
 function asWished(facts: Facts, wish: Wish): Plan {
   const { container, sizeBytes, durationMs, capturedAt, unfinished, clock } = facts;
+  // Without seeking, only decoded sound can be cut.
+  const sound =
+    wish.sound && wish.span && clock.seeking === 'none'
+      ? { ...wish.sound, copyUpToBps: -1 }
+      : wish.sound;
   const plan: Plan = {
     container: wish.container,
     source: { container, sizeBytes, durationMs, capturedAt, unfinished, clock },
     span: wish.span && checkedSpan(wish.span, facts),
     video: null,
-    audio: wish.sound && planSound(facts, wish.container, wish.sound),
+    audio: sound && planSound(facts, wish.container, sound),
     limitBytes: null,
   };
   if (!wish.picture) {

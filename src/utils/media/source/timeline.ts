@@ -10,6 +10,8 @@ export interface Packet {
   time: number;
   size: number;
   key: boolean;
+  /** A glitch or a join in a broadcast leaves it open whether it decodes, or exactly when it shows. */
+  unsure: boolean;
 }
 
 /** Keeps an even spread of a long list of times, with its first and its last. */
@@ -102,10 +104,15 @@ export class Timeline {
       this.hidden += 1;
       return null;
     }
-    if (this.endsTorn) {
+    if (this.endsTorn && !this.mayJump) {
       return null;
     }
-    const frame = { time, key, size: positive(packet.size) ?? 0 };
+    const frame = {
+      time,
+      key,
+      unsure: this.endsTorn || this.jumps,
+      size: positive(packet.size) ?? 0,
+    };
     this.count(frame, positive(packet.duration_time) ?? this.step);
     return frame;
   }
