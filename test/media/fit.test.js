@@ -40,6 +40,12 @@ describe('the plan', () => {
     expect(footage.height).toBeLessThan(1080);
   });
 
+  test('takes an idle recorder for a screen, but not a camera that once stumbled', () => {
+    const toFit = video => planned(sourceOf({ video: { hasPauses: true, ...video } }), 7e6).plan.video.to;
+    expect(toFit({ frames: 900 }).frameRate).toBeLessThan(30);
+    expect(toFit({ frames: 1790 }).frameRate).toBe(30);
+  });
+
   test('lowers the sound too, and says when the picture will be poor', () => {
     const source = sourceOf();
     const [roomy, tight] = [25e6, 1e6].map(limit => planned(source, limit).plan);

@@ -39,9 +39,12 @@ const changeBps = (video: VideoTrack) => video.bitrateBps * (1 - video.keyframeS
 export const isStill = (video: VideoTrack): boolean =>
   changeBps(video) < video.keyframeBytes * 8 * 0.15;
 
+/** Frames come only when something changes. A camera that stumbles, or slows down in the dark, keeps more. */
+export const idles = (video: VideoTrack): boolean => meanRate(video) < video.frameRate * 0.6;
+
 /** Some stretches need far more bits than others, as in most screen recordings. */
 export const isUneven = (video: VideoTrack): boolean =>
-  isStill(video) || video.hasPauses || video.quietShare >= 0.2;
+  isStill(video) || idles(video) || video.quietShare >= 0.2;
 
 /** What frames take in which nothing happens. */
 export const blankBps = (video: VideoTrack, to: Shape): number =>

@@ -5,6 +5,7 @@ import {
   ceilingBps,
   equalBps,
   fitSize,
+  idles,
   isStill,
   shareKept,
   sourceBps,
@@ -25,7 +26,7 @@ const FULL_HD_PIXELS = 1920 * 1080;
 
 /** A screen recording, in which reading matters more than motion. */
 const isScreen = (video: VideoTrack) =>
-  isStill(video) || video.hasPauses || video.quietShare >= 0.5;
+  isStill(video) || idles(video) || video.quietShare >= 0.5;
 
 /** Whole parts of the source's rate, so that motion stays even. */
 function frameRates(video: VideoTrack, side: number): number[] {
