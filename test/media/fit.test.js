@@ -41,7 +41,8 @@ describe('the plan', () => {
   });
 
   test('takes an idle recorder for a screen, but not a camera that once stumbled', () => {
-    const toFit = video => planned(sourceOf({ video: { hasPauses: true, ...video } }), 7e6).plan.video.to;
+    const toFit = video =>
+      planned(sourceOf({ video: { hasPauses: true, ...video } }), 7e6).plan.video.to;
     expect(toFit({ frames: 900 }).frameRate).toBeLessThan(30);
     expect(toFit({ frames: 1790 }).frameRate).toBe(30);
   });

@@ -25,8 +25,7 @@ const SIDES = [2160, 1440, 1080, 900, 720, 540, 480, 360, 270, 240, 180, 144];
 const FULL_HD_PIXELS = 1920 * 1080;
 
 /** A screen recording, in which reading matters more than motion. */
-const isScreen = (video: VideoTrack) =>
-  isStill(video) || idles(video) || video.quietShare >= 0.5;
+const isScreen = (video: VideoTrack) => isStill(video) || idles(video) || video.quietShare >= 0.5;
 
 /** Whole parts of the source's rate, so that motion stays even. */
 function frameRates(video: VideoTrack, side: number): number[] {
