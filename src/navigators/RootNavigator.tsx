@@ -1,15 +1,32 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { CompressSettingsScreen } from '../screens/CompressSettingsScreen';
+import { useGuardOnChange } from '../components/TapGuard';
+import { CompareScreen } from '../screens/CompareScreen';
 import { ProcessingScreen } from '../screens/ProcessingScreen';
 import { ResultScreen } from '../screens/ResultScreen';
 import { Shell } from '../screens/Shell';
+import { SummaryScreen } from '../screens/SummaryScreen';
+import { ToolScreen } from '../screens/tools/ToolScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackRoutes>();
+
+interface Stacked {
+  state: { routes: { key: string }[] };
+  children: ReactNode;
+}
+
+/** Going back brings new buttons under the finger just as going on does. */
+function Guarded({ state, children }: Stacked) {
+  useGuardOnChange(state.routes.at(-1)?.key);
+  return children;
+}
+
+const guarded = (stacked: Stacked) => <Guarded {...stacked} />;
 
 export function RootNavigator() {
   const { dark, colors } = useTheme();
@@ -26,11 +43,21 @@ export function RootNavigator() {
   return (
     <Shell>
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        <Stack.Navigator
+          layout={guarded}
+          screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        >
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="CompressSettings" component={CompressSettingsScreen} />
+          <Stack.Screen name="Tool" component={ToolScreen} />
           <Stack.Screen name="Processing" component={ProcessingScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
           <Stack.Screen name="Result" component={ResultScreen} />
+          {/* A drag from the edge moves the picture, and must not go back. */}
+          <Stack.Screen
+            name="Compare"
+            component={CompareScreen}
+            options={{ gestureEnabled: false }}
+          />
         </Stack.Navigator>
       </NavigationContainer>
     </Shell>

@@ -1,0 +1,79 @@
+import { asFailure, Failure } from '../failure';
+import { largestAcceptedBytes } from '../plan/estimate';
+import { planDurationMs, type Plan } from '../plan/plan';
+import { surveySpan } from './cut';
+import { checkSurroundings } from './explain';
+import { suitedToSpan } from './layout';
+import { Search, type Candidate } from './search';
+import { posterTimeMs, writeStill } from './still';
+import type { Made, Task } from './task';
+import { withToneTable } from './toneTable';
+import type { Workshop } from './workshop';
+
+const THUMBNAIL_SHORT_SIDE = 360;
+
+export interface Delivery extends Task {
+  /** An output with a picture gets a JPEG here. */
+  thumbnailPath?: string;
+  /** Moves the checked file to its name, never over another. */
+  place(path: string): Promise<void>;
+}
+
+function describe(plan: Plan, { facts, copied }: Candidate): Made {
+  const { sizeBytes, video } = facts;
+  return {
+    sizeBytes,
+    durationMs: Math.round(video ? facts.durationMs : planDurationMs(plan)),
+    picture: video && { width: video.picture.width, height: video.picture.height },
+    copied,
+    overEstimate: !copied && sizeBytes > largestAcceptedBytes(plan),
+  };
+}
+
+/**
+ * Carries out a plan, and delivers an output that has passed the judge. It rejects with a Failure,
+ * and only after FFmpeg has exited and its files are gone.
+ */
+export async function produce(workshop: Workshop, task: Delivery): Promise<Made> {
+  const { input, plan, scratchStem, signal, thumbnailPath } = task;
+  const reader = { workshop, input, signal };
+  const tablePath = `${scratchStem}.cube`;
+  let search: Search | undefined;
+  try {
+    const survey = plan.span && (await surveySpan(reader, plan, plan.span));
+    const started = new Search(
+      reader,
+      { ...task, plan: suitedToSpan(plan, survey) },
+      survey,
+      tablePath,
+    );
+    search = started;
+    const found = await withToneTable(workshop, plan.video?.from.picture, tablePath, () =>
+      started.find(),
+    );
+    task.onProgress({ fraction: 1, attempt: started.paths.length });
+    if (thumbnailPath && found.facts.video) {
+      const still = { input: found.path, source: found.facts, path: thumbnailPath, exact: true };
+      // A row with no picture is no reason to lose a good video.
+      await Promise.allSettled([
+        writeStill(workshop, {
+          ...still,
+          atMs: posterTimeMs(found.facts),
+          shortSide: THUMBNAIL_SHORT_SIDE,
+        }),
+      ]);
+    }
+    await task.place(found.path);
+    return describe(plan, found);
+  } catch (error) {
+    await (thumbnailPath && workshop.remove(thumbnailPath));
+    if (!(error instanceof Failure)) {
+      await checkSurroundings(reader, plan, scratchStem).catch((cause: unknown) => {
+        throw asFailure(cause);
+      });
+    }
+    throw asFailure(error);
+  } finally {
+    await Promise.all((search?.paths ?? []).map(path => workshop.remove(path)));
+  }
+}

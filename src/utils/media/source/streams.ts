@@ -1,0 +1,36 @@
+import { flagged, positive, type Fields } from './fields';
+import type { Report } from './report';
+
+const NOT_FOOTAGE = ['attached_pic', 'timed_thumbnails', 'still_image'];
+
+/** A track can be declared and hold nothing, which only a whole read can show. */
+const streamsOf = (report: Report, type: string) =>
+  report.streams.filter(
+    stream =>
+      stream.codec_type === type &&
+      (report.depth === 'ends' || report.timeline(stream).times.length > 0),
+  );
+
+export interface Streams {
+  video: Fields | undefined;
+  sounds: Fields[];
+  soundUnreadable: boolean;
+  /** There is footage, but no decoder for it. */
+  pictureUnreadable: boolean;
+}
+
+/** ffprobe knows a pixel or sample format only if it has a decoder for the stream. */
+export function chooseStreams(report: Report): Streams {
+  const allSounds = streamsOf(report, 'audio');
+  const sounds = allSounds.filter(
+    s => s.sample_fmt && positive(s.channels) && positive(s.sample_rate),
+  );
+  const footage = streamsOf(report, 'video').filter(s => !NOT_FOOTAGE.some(f => flagged(s, f)));
+  const videos = footage.filter(s => s.pix_fmt && positive(s.width) && positive(s.height));
+  return {
+    video: videos.find(stream => flagged(stream, 'default')) ?? videos[0],
+    sounds,
+    soundUnreadable: sounds.length === 0 && allSounds.length > 0,
+    pictureUnreadable: videos.length === 0 && footage.length > 0,
+  };
+}

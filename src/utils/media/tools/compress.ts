@@ -1,0 +1,133 @@
+import * as v from 'valibot';
+import { blankBps, ceilingBps, fitSize, sourceBps, wreckedBelowBps } from '../plan/bits';
+import { MAX_FRAME_RATE } from '../plan/fit';
+import { pictureOf } from '../plan/planner';
+import { lengthMs } from '../plan/span';
+import type { PictureWish, Wish } from '../plan/wish';
+import {
+  endMs,
+  pixels,
+  shortSide,
+  whole,
+  MAX_SIDE,
+  type Facts,
+  type VideoTrack,
+} from '../source/facts';
+import { SpanChoice, TrackChoice } from './settings';
+
+export const FIXED_PRESETS = ['high', 'balanced', 'max'] as const;
+export const PRESETS = [...FIXED_PRESETS, 'fit', 'custom'] as const;
+export type FixedPreset = (typeof FIXED_PRESETS)[number];
+export type Preset = (typeof PRESETS)[number];
+
+export const MIN_QUALITY_PCT = 10;
+export const MAX_QUALITY_PCT = 100;
+export const MAX_SAVING_PCT = 90;
+export const DEFAULT_LIMIT_BYTES = 20_000_000;
+export const MAX_LIMIT_BYTES = 1e12;
+
+export const CompressSchema = v.object({
+  preset: v.picklist(PRESETS),
+  /** Custom only. Null keeps the source's size. */
+  targetShortSide: v.nullable(whole(2, MAX_SIDE)),
+  /** Custom only. */
+  qualityPct: whole(MIN_QUALITY_PCT, MAX_QUALITY_PCT),
+  /** Fit only. */
+  limitBytes: whole(1, MAX_LIMIT_BYTES),
+  mute: v.boolean(),
+  track: TrackChoice,
+  span: SpanChoice,
+});
+
+export type CompressSettings = v.InferOutput<typeof CompressSchema>;
+
+export const settingsFor = (preset: Preset): CompressSettings => ({
+  preset,
+  targetShortSide: null,
+  qualityPct: 60,
+  limitBytes: DEFAULT_LIMIT_BYTES,
+  mute: false,
+  track: null,
+  span: null,
+});
+
+/** Custom's resolutions besides Original. */
+export const shortSideChoices = (sourceShortSide: number): number[] =>
+  [1080, 720, 480, 360].filter(side => side <= sourceShortSide);
+
+const MAX_AUDIO_BPS = 128_000;
+const BALANCED_SHARE = 0.45;
+/** An encoding that keeps more of the source's bits than this loses more than it saves. */
+const WORTHWHILE_SHARE = 0.85;
+
+const RULES: Record<FixedPreset, { shortSide: number; share(sourceRate: number): number }> = {
+  high: { shortSide: Infinity, share: source => source * 0.7 },
+  balanced: { shortSide: 720, share: source => source * BALANCED_SHARE },
+  max: {
+    shortSide: 480,
+    share: source => Math.max(source * 0.15, Math.min(300_000, source * BALANCED_SHARE)),
+  },
+};
+
+/** Whether the picture is already what Compress makes, so that a copy can stand in for an output. */
+export const isSendable = ({ codec, picture, frameRate, hidesFrames }: VideoTrack): boolean =>
+  codec === 'h264' &&
+  picture.pixelFormat === 'yuv420p' &&
+  picture.squarePixels &&
+  picture.scan === 'progressive' &&
+  !picture.hdr &&
+  !hidesFrames &&
+  frameRate <= MAX_FRAME_RATE + 1;
+
+function pictureWish(video: VideoTrack, settings: CompressSettings): PictureWish {
+  const { preset, span } = settings;
+  const source = sourceBps(video);
+  const mayStand = span === null && isSendable(video);
+  if (preset === 'fit') {
+    return {
+      shortSide: Infinity,
+      maxFrameRate: MAX_FRAME_RATE,
+      bitrateBps: source,
+      copy: mayStand,
+    };
+  }
+  const side =
+    preset === 'custom' ? (settings.targetShortSide ?? Infinity) : RULES[preset].shortSide;
+  const shape = {
+    ...fitSize(video.picture, side),
+    frameRate: Math.min(MAX_FRAME_RATE, video.frameRate),
+  };
+  const floor = wreckedBelowBps(video, shape, span ? lengthMs(span) : endMs(video));
+  const pixelShare = pixels(shape) / pixels(video.picture);
+  const share =
+    preset === 'custom'
+      ? Math.max((source * pixelShare * settings.qualityPct) / 100, Math.min(200_000, source))
+      : Math.min(RULES[preset].share(source), ceilingBps(shape));
+  // Custom is the user's own choice. The form warns of a poor picture instead.
+  const needed = preset === 'custom' ? 0 : Math.min(floor, source * WORTHWHILE_SHARE);
+  const nothingToSave =
+    Math.max(share, needed) >= source * WORTHWHILE_SHARE && floor >= source * WORTHWHILE_SHARE;
+  return {
+    shortSide: side,
+    maxFrameRate: MAX_FRAME_RATE,
+    bitrateBps: Math.max(share, needed, blankBps(video, shape)),
+    raised: needed > share,
+    copy: mayStand && nothingToSave && side >= shortSide(video.picture),
+  };
+}
+
+export function compressWish(facts: Facts, settings: CompressSettings): Wish {
+  const { preset, span, track } = settings;
+  const picture = pictureWish(pictureOf(facts), settings);
+  // A track made at 128 kbps measures a little more. Under a limit, the planner decides.
+  const copyUpToBps = preset === 'fit' ? Number.MAX_SAFE_INTEGER : MAX_AUDIO_BPS * 1.03;
+  return {
+    container: 'mp4',
+    span,
+    picture,
+    sound: settings.mute ? null : { track, rate: { maxBps: MAX_AUDIO_BPS }, copyUpToBps },
+    ...(preset === 'fit'
+      ? { limitBytes: settings.limitBytes }
+      : { leastBytes: span ? 0 : (facts.sizeBytes * (100 - MAX_SAVING_PCT)) / 100 }),
+  };
+}
