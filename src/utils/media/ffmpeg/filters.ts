@@ -44,8 +44,6 @@ function turn({ transposed, flipX, flipY }: Orientation): string[] {
   return [...(flipX ? ['hflip'] : []), ...(flipY ? ['vflip'] : [])];
 }
 
-export const shrinkFactor = ({ from, width }: PictureChange): number => from.width / width;
-
 /**
  * Fills the size, unless the picture has changed its shape since the start, as a call does when the
  * phone is turned. That one is fitted inside, and `pad` adds the bars.
