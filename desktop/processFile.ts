@@ -1,16 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { access, constants, lstat, stat } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
-import { readKeyframes } from '../src/utils/media/job/cut';
+import { surveySpan } from '../src/utils/media/job/cut';
 import { inspect } from '../src/utils/media/job/inspect';
 import { prepareJob } from '../src/utils/media/job/prepare';
 import { produce } from '../src/utils/media/job/produce';
 import type { Made, Progress } from '../src/utils/media/job/task';
 import type { Workshop } from '../src/utils/media/job/workshop';
 import type { Plan } from '../src/utils/media/plan/plan';
-import { keyframeAt } from '../src/utils/media/plan/span';
 import { withKeyframes, type Facts } from '../src/utils/media/source/facts';
-import type { Tool, ToolRequest } from '../src/utils/media/tools/catalogue';
+import { planRequest, type Tool } from '../src/utils/media/tools/catalogue';
 import { freeBytes, moveWithoutOverwriting } from './disk';
 import type { Options } from './options';
 import { tetherScratch } from './tether';
@@ -42,24 +41,6 @@ async function checkPaths(input: string, out: string | undefined, folder: string
   });
 }
 
-/** A trim is copied only if the facts know of a keyframe at its start. */
-async function knowingItsStart(
-  workshop: Workshop,
-  input: string,
-  source: Facts,
-  request: ToolRequest,
-  signal: AbortSignal,
-) {
-  const nearMs = request.tool === 'trim' ? request.settings.span.startMs : null;
-  if (nearMs === null || !source.video || keyframeAt(source.video, nearMs) !== undefined) {
-    return source;
-  }
-  return withKeyframes(
-    source,
-    await readKeyframes(workshop, { input, source, nearMs, withinMs: 0, signal }),
-  );
-}
-
 export async function processFile(
   workshop: Workshop,
   input: string,
@@ -70,7 +51,11 @@ export async function processFile(
   await checkPaths(input, out, folder);
   const facts = await inspect(workshop, input, signal);
   const request = requestFor(facts);
-  const source = await knowingItsStart(workshop, input, facts, request, signal);
+  // A trim is copied only if the facts know of a keyframe at its start.
+  const reader = { workshop, input, signal };
+  const survey =
+    request.tool === 'trim' ? await surveySpan(reader, planRequest(facts, request)) : null;
+  const source = withKeyframes(facts, survey?.cut?.copy ? [survey.cut.copy.firstMs] : []);
   const taken: string[] = [];
   const job = {
     source,
@@ -97,7 +82,7 @@ export async function processFile(
   }
 
   const scratchStem = join(folder, `.video-compressor-${randomBytes(6).toString('hex')}`);
-  const task = { input, plan, scratchStem, signal, place, onProgress: listener.onProgress };
+  const task = { input, plan, survey, scratchStem, signal, place, onProgress: listener.onProgress };
   const made = await produce(workshop, task).finally(tetherScratch(scratchStem));
   return { output, tool: request.tool, plan, made };
 }

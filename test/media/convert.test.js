@@ -148,6 +148,34 @@ test.each([
 });
 
 describe.each([
+  ['limited', 'tv'],
+  ['full', 'pc'],
+])('a copy of %s range', (_, level) => {
+  const tags = `setparams=range=${level}:colorspace=bt709:color_primaries=bt709:color_trc=bt709`;
+
+  test.each(['mp4', 'mov'])('from %s states its colours in an MP4 header', async ending => {
+    const options = `-t 2 -vf ${tags} -c:v libx264 -preset ultrafast`;
+    const { path, made } = await convert(clip(`a.${ending}`, picture('160x90'), options), 'mp4');
+    const file = readFileSync(path);
+    const box = file.indexOf('colrnclx') + 8;
+    expect([made.copied, ...file.subarray(box, box + 7)]).toEqual([
+      true,
+      ...[0, 1, 0, 1, 0, 1],
+      level === 'pc' ? 128 : 0,
+    ]);
+  });
+});
+
+test('a copy that has lost its half turn gives way to encoding', async () => {
+  const upsideDown = clip('a.mp4', '-display_rotation 180', ['-i', marked], '-c copy');
+  const workshop = rewriting(args =>
+    valueOf(args, '-c:v') === 'copy' ? ['-display_rotation', '0', ...args] : args,
+  );
+  expect((await convert(upsideDown, 'mov')).made.copied).toBe(true);
+  expect((await convert(upsideDown, 'mov', {}, { workshop })).made.copied).toBe(false);
+});
+
+describe.each([
   ['a hole', 0.4, 0.6],
   ['its tail', 0.7, 1],
 ])('a download with %s still zeroed', (_, from, to) => {

@@ -1,7 +1,8 @@
 import { FORMATS } from '../formats';
 import { estimatedBytes, frameCount } from '../plan/estimate';
 import { pictureMs, soundMs, type Plan, type VideoPlan } from '../plan/plan';
-import { shortSide } from '../source/facts';
+import { pixels, shortSide } from '../source/facts';
+import { FULL_HD_PIXELS } from './encoders';
 import { escapeOnce } from './escape';
 import { ownRotation } from './filters';
 import { readingArguments, seconds } from './input';
@@ -22,6 +23,12 @@ function damageLimit(lengthMs: number, leadInMs = 0): string[] {
 const DROP_LAST_PACKET =
   'setts=pts=PTS:dts=DTS:duration=if(eq(NEXT_DTS\\,NOPTS)\\,1\\,DURATION),noise=drop=eq(duration\\,1)';
 
+/**
+ * A decoder's thread holds one frame, and most wait for a large frame that theirs builds on. With only
+ * a thread to a core, cores stand idle. Above 1080p more threads take much memory, and gain nothing.
+ */
+const DEEP_DECODING = ['-threads:v', '12'];
+
 function decoding({ plan, route }: Run, { from, to }: VideoPlan): string[] {
   const { unfinished, clock } = plan.source;
   return [
@@ -29,11 +36,24 @@ function decoding({ plan, route }: Run, { from, to }: VideoPlan): string[] {
     // Handing a small picture out to many threads costs more than it saves.
     ...(shortSide(to) <= 720 ? ['-filter_threads', '2'] : []),
     ...route.decoder,
+    ...(route.decoder.length === 0 && pixels(from.picture) <= FULL_HD_PIXELS ? DEEP_DECODING : []),
     ...(unfinished && clock.broadcast && !plan.span ? ['-bsf:v', DROP_LAST_PACKET] : []),
     // Smoothing frames that no other frame builds on is wasted when they are shrunk anyway.
     ...(from.picture.width / to.width >= 1.4 ? ['-skip_loop_filter:v', 'noref'] : []),
     ...ownRotation(from.picture),
   ];
+}
+
+/**
+ * To learn a track's colours and shape, FFmpeg decodes H.264's first frame, which can take as long as
+ * copying a cut. From one index to another, an ordinary picture needs only what the header says.
+ */
+function copying({ container, source }: Plan, { from: { codec, picture } }: VideoPlan): string[] {
+  const ordinary = codec === 'h264' && picture.pixelFormat === 'yuv420p' && picture.squarePixels;
+  const indexed = [source.container, container].every(
+    each => each !== 'other' && FORMATS[each].hasIndex,
+  );
+  return ordinary && indexed ? ['-skip_frame:v', 'all'] : [];
 }
 
 const metadata = ({ container, source: { capturedAt } }: Plan) => [
@@ -77,7 +97,9 @@ export function runArguments(run: Run, inputUrl: string): string[] {
   const tracks = [...(video ? [video.from] : []), ...(sounds?.from ?? [])];
   return [
     ...['-nostdin', '-y'],
-    ...(!video ? damageLimit(soundMs(plan)) : route.encoder ? decoding(run, video) : []),
+    ...(video && route.encoder ? decoding(run, video) : []),
+    ...(video && !route.encoder ? copying(plan, video) : []),
+    ...(audio && !route.encoder ? damageLimit(soundMs(plan)) : []),
     ...readingArguments({ source, tracks, seekMs, originMs: stretch.originMs }, inputUrl),
     ...(!video
       ? []

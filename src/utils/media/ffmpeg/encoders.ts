@@ -1,8 +1,10 @@
 /** Each encoder's settings and quirks. `-encoders` lists what was compiled in, not what works. */
 import type { VideoCodec } from '../formats';
-import { isStill, isUneven, outputRate, STILL_GROUP_SECONDS } from '../plan/bits';
+import { isStill, isUneven } from '../plan/bits';
 import type { VideoPlan } from '../plan/plan';
 import { isPlain, pixels, type VideoTrack } from '../source/facts';
+import { groups } from './keyframes';
+import { x264 } from './x264';
 
 export interface Encoding extends Pick<VideoPlan, 'from' | 'to'> {
   lengthMs: number;
@@ -25,59 +27,12 @@ export interface Encoder {
   /** Arguments before the input that decode in hardware, if this source should be. */
   decoder?(video: VideoTrack): string[] | null;
   twoPasses?(encoding: Encoding): boolean;
+  /** Whether to put a keyframe wherever the source has one. */
+  keepsKeyframes?(encoding: Encoding): boolean;
   options(encoding: Encoding): string[];
 }
 
-const FULL_HD_PIXELS = 1920 * 1088;
-
-/** A keyframe every so many seconds. A still picture's are rare, since each one smears its text anew. */
-function groups({ from, to }: Encoding, secondsApart: number): string[] {
-  const apart = isStill(from) ? STILL_GROUP_SECONDS : secondsApart;
-  return ['-g', String(Math.max(30, Math.ceil(outputRate(from, to) * apart)))];
-}
-
-/** Below this many bits for each pixel of each frame, a quick search shows in the picture. */
-const SCARCE_BITS = 0.08;
-
-export const isScarce = ({ from, to }: Pick<Encoding, 'from' | 'to'>): boolean =>
-  to.bitrateBps < SCARCE_BITS * pixels(to) * outputRate(from, to);
-
-function x264Effort(encoding: Encoding): string[] {
-  const { from, to } = encoding;
-  if (isScarce(encoding) || isUneven(from)) {
-    return [
-      // Where decoding is most of the work, a thorough search costs little.
-      ...['-preset', pixels(to) * 5 < pixels(from.picture) ? 'faster' : 'veryfast'],
-      // A search that follows the slope gets lost in scrolling text, where each line is like the next.
-      ...(isUneven(from) ? ['-me_method', 'umh', '-me_range', '48'] : []),
-    ];
-  }
-  // With a short look-ahead, finer blocks and fixed B-frames, superfast comes close to veryfast's
-  // picture in half its time. Keeping faint detail, which there are bits for, closes the gap.
-  return [
-    ...['-preset', 'superfast', '-mbtree', '1', '-rc-lookahead', '10'],
-    ...['-partitions', 'p8x8,b8x8,i8x8,i4x4', '-bf', '1', '-b_strategy', '0', '-weightp', '0'],
-    ...['-aq-mode', '2', '-x264-params', 'dct-decimate=0:deadzone-inter=16:deadzone-intra=9'],
-  ];
-}
-
-const x264: Encoder = {
-  name: 'libx264',
-  codec: 'h264',
-  hardware: false,
-  pixelFormat: 'yuv420p',
-  // One pass spends evenly, and takes some seconds to find its rate.
-  twoPasses: ({ from, lengthMs, limited, missed }) =>
-    missed || isUneven(from) || (limited && lengthMs < 15_000),
-  options: encoding => [
-    ...x264Effort(encoding),
-    ...groups(encoding, 10),
-    // Left alone it goes on to 69, where a picture is flat grey. But a cap makes it miss a small size.
-    ...(encoding.limited || encoding.missed ? [] : ['-qmax', '51']),
-    // With B-frames, an MP4 that ends in a pause states too short a length.
-    ...(encoding.from.hasPauses ? ['-bf', '0'] : []),
-  ],
-};
+export const FULL_HD_PIXELS = 1920 * 1088;
 
 const openH264: Encoder = {
   name: 'libopenh264',

@@ -13,6 +13,9 @@ const GLIMPSE_VIA_SIDE = 144;
 /** A seek to just before an open keyframe lands on it, from where those frames cannot be decoded. */
 const OPEN_GROUP_MS = 280;
 
+/** FFmpeg stops only once the frame after the last is due, so with a long step it would decode on. */
+export const SHORTEST_STEP_MS = 4;
+
 /** Someone is waiting for a still. */
 const STILL_REACH_MS = 20_000;
 
@@ -45,6 +48,13 @@ function approachFrom(video: VideoTrack, atMs: number, reachMs: number): number 
   return video.hasPauses ? Math.max(keyMs + 1, atMs - reachMs, 0) : atMs - OPEN_GROUP_MS;
 }
 
+/**
+ * Each thread decodes a frame ahead, which is wasted when the first is the one. HEVC's can share one
+ * frame. H.264's would then leave damage unmended, unlike the job's own decoder.
+ */
+const oneFrameAtATime = ({ codec }: VideoTrack) =>
+  codec === 'hevc' ? ['-thread_type', 'slice'] : ['-threads', '1'];
+
 function frameArguments(frame: FrameAt, url: string, take: Take): string[] {
   const { filters, count, exact } = take;
   const { source, video, atMs } = frame;
@@ -54,8 +64,7 @@ function frameArguments(frame: FrameAt, url: string, take: Take): string[] {
   const chain = [...ownClock(source, video, atMs), ...filters];
   return [
     ...['-nostdin', '-y', ...ownRotation(video.picture), '-filter_threads', '1'],
-    // Each thread decodes a frame ahead, which is wasted when the first is the one.
-    ...(onKeyframe || !exact ? ['-threads', '1'] : []),
+    ...(onKeyframe || !exact ? oneFrameAtATime(video) : []),
     // Only the search for tracks finds a clock that does not start at zero.
     ...(source.clock.originMs === 0 ? trustingTheHeader(source) : []),
     ...readingArguments({ source, tracks: [video], seekMs, originMs: atMs }, url),
@@ -81,7 +90,7 @@ export function stillArguments(
   // With no seeking, the first frame that is read would be the first of the video.
   const exact = wish.exact || frame.source.clock.seeking === 'none';
   const filters = [
-    ...(exact ? onScreen(100) : []),
+    ...(exact ? onScreen(SHORTEST_STEP_MS) : []),
     ...shrunk(frame, wish.shortSide),
     'scale=out_range=pc:out_color_matrix=bt601',
   ];

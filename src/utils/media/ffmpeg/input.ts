@@ -19,7 +19,7 @@ export const inputArguments = (url: string, readers = READERS): string[] => [
 ];
 
 /** MP4 and Matroska state their tracks in the header, so no frame has to be decoded to find them. */
-export const trustingTheHeader = ({ container }: FileFacts): string[] =>
+export const trustingTheHeader = ({ container }: Pick<FileFacts, 'container'>): string[] =>
   container !== 'other' && ['mov', 'matroska'].includes(FORMATS[container].reader)
     ? ['-nofind_stream_info']
     : [];

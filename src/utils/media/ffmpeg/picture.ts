@@ -1,11 +1,11 @@
 import { FORMATS } from '../formats';
-import { isStill } from '../plan/bits';
 import { dropsFrames, type VideoPlan } from '../plan/plan';
 import { SAME_FRAME_MS } from '../plan/span';
 import { isPlain, meanRate } from '../source/facts';
-import { isScarce, type Encoder } from './encoders';
+import type { Encoder } from './encoders';
 import { pictureFilters } from './filters';
 import { ownClock, seconds } from './input';
+import { keyframeArguments } from './keyframes';
 import { encodingOf } from './routes';
 import type { Run } from './run';
 
@@ -13,8 +13,6 @@ import type { Run } from './run';
 const MIN_BITRATE_BPS = 2000;
 /** More would mark the output with a level that some players refuse. */
 const MAX_RAISED_BPS = 50_000_000;
-/** In a shorter video the judge's frames are quick to reach, and an extra keyframe is dear. */
-const KEYED_FROM_MS = { plentiful: 8000, scarce: 60_000 };
 /** A frame this long that runs past the end would make the output seem too long. */
 const LONG_FRAME_MS = 50;
 
@@ -102,11 +100,6 @@ function askedBps({ stretch }: Run, { from, to }: VideoPlan): number {
   return Math.max(MIN_BITRATE_BPS, to.bitrateBps, Math.min(MAX_RAISED_BPS, to.bitrateBps * held));
 }
 
-/** Whether the output gets a keyframe wherever the judge will look. */
-export const isKeyed = ({ stretch }: Pick<Run, 'stretch'>, video: VideoPlan): boolean =>
-  !isStill(video.from) &&
-  stretch.endMs - stretch.originMs >= KEYED_FROM_MS[isScarce(video) ? 'scarce' : 'plentiful'];
-
 export function encodedPicture(run: Run, video: VideoPlan, encoder: Encoder): string[] {
   const { plan, stretch, pass } = run;
   const { from, to } = video;
@@ -115,15 +108,12 @@ export function encodedPicture(run: Run, video: VideoPlan, encoder: Encoder): st
     ...timing(run, video, encoder),
     ...pictureFilters({ ...to, from: from.picture }, encoder.pixelFormat, run.tablePath),
   ];
-  const keyTimes = run.momentsMs.slice(1).map(ms => seconds(ms - stretch.originMs - SAME_FRAME_MS));
   return [
     ...['-map', `0:${from.index}`, '-vf', filters.join(',')],
     ...['-fps_mode', 'vfr', '-enc_time_base:v', timeBase(run, video)],
     ...['-c:v', encoder.name, '-b:v', String(Math.round(askedBps(run, video)))],
     ...encoder.options(encodingOf(plan, video, run.missed)),
-    ...(isKeyed(run, video) && keyTimes.length > 0
-      ? ['-force_key_frames', keyTimes.join(',')]
-      : []),
+    ...keyframeArguments(run, video),
     ...(pass ? ['-pass:v', String(pass), '-passlogfile', run.statisticsPath] : []),
     ...bitstream(holdLastFrame(run, video)),
   ];

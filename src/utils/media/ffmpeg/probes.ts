@@ -29,7 +29,7 @@ export const factsProbe = (url: string, depth: Depth): string[] => [
 /** The packets from a seek to `toMs`. */
 export function packetsProbe(
   url: string,
-  source: FileFacts,
+  source: Pick<FileFacts, 'container' | 'clock'>,
   seekMs: number,
   toMs: number,
 ): string[] {

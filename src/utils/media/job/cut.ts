@@ -3,12 +3,12 @@ import { packetsProbe } from '../ffmpeg/probes';
 import { Cutter, type Cut } from '../plan/cut';
 import type { Plan } from '../plan/plan';
 import type { Span } from '../plan/span';
-import type { Facts, FileFacts } from '../source/facts';
+import { PLAIN_CLOCK, type Facts, type FileFacts } from '../source/facts';
 import { inMs } from '../source/readTrack';
 import { Report } from '../source/report';
 import type { Packet } from '../source/timeline';
 import { probe, type Reader } from './inspect';
-import type { Workshop } from './workshop';
+import type { Command, Workshop } from './workshop';
 
 const KEYFRAMES_WITHIN_MS = 5000;
 /** Frames are stored up to this far out of order, and so is sound beside them. */
@@ -37,18 +37,18 @@ async function readPackets(
 /** The times of the keyframes near `nearMs`. Only that part of the file is read. */
 export async function readKeyframes(
   workshop: Workshop,
-  ask: { input: string; source: Facts; nearMs: number; withinMs?: number; signal?: AbortSignal },
+  ask: { input: string; source: Facts; nearMs: number; signal?: AbortSignal },
 ): Promise<number[]> {
-  const { source, nearMs, withinMs = KEYFRAMES_WITHIN_MS } = ask;
+  const { source, nearMs } = ask;
   const found: number[] = [];
   // Where there is no seeking, no cut is copied.
   if (source.video && source.clock.seeking !== 'none') {
-    const seekMs = seekFor(source, source.video, nearMs - withinMs);
+    const seekMs = seekFor(source, source.video, nearMs - KEYFRAMES_WITHIN_MS);
     await readPackets(
       { workshop, ...ask },
       source,
       seekMs,
-      nearMs + withinMs + MARGIN_MS,
+      nearMs + KEYFRAMES_WITHIN_MS + MARGIN_MS,
       (index, ms, frame) => {
         if (index === source.video?.index && frame.key) {
           found.push(ms);
@@ -59,6 +59,17 @@ export async function readKeyframes(
   return found;
 }
 
+/** The probe that a survey begins with, in an MP4 whose clock starts at zero. */
+export const usualSpanProbe =
+  (span: Span): Command =>
+  url =>
+    packetsProbe(
+      url,
+      { container: 'mp4', clock: PLAIN_CLOCK },
+      span.startMs - MARGIN_MS,
+      span.endMs + MARGIN_MS,
+    );
+
 /** What a job needs to know of its span. */
 export interface Survey {
   seekMs: number;
@@ -68,8 +79,11 @@ export interface Survey {
   soundByMs: number;
 }
 
-/** Reads the span's packets, and no others. */
-export async function surveySpan(reader: Reader, plan: Plan, span: Span): Promise<Survey> {
+/** Reads the span's packets, and no others. Null for a plan with no span. */
+export const surveySpan = async (reader: Reader, plan: Plan): Promise<Survey | null> =>
+  plan.span && readSpan(reader, plan, plan.span);
+
+async function readSpan(reader: Reader, plan: Plan, span: Span): Promise<Survey> {
   const { source } = plan;
   const video = plan.video?.from ?? null;
 

@@ -1,10 +1,10 @@
-import { glimpseArguments, type FrameAt } from '../ffmpeg/frames';
-import { isKeyed } from '../ffmpeg/picture';
+import { glimpseArguments, SHORTEST_STEP_MS, type FrameAt } from '../ffmpeg/frames';
+import { keyedAtMs } from '../ffmpeg/keyframes';
+import type { Run } from '../ffmpeg/run';
 import { FORMATS } from '../formats';
 import type { Stretch } from '../plan/cut';
 import { dropsFrames, type Plan, type VideoPlan } from '../plan/plan';
 import { SAME_FRAME_MS } from '../plan/span';
-import type { Facts } from '../source/facts';
 import type { Reader } from './inspect';
 import { readGlimpses, type Glimpse } from './likeness';
 import { settleAll, supervise } from './supervise';
@@ -58,13 +58,10 @@ async function glimpse(
   }
 }
 
-export interface Looking {
-  plan: Plan;
+export interface Looking extends Run {
+  /** Its `mayCopy` says whether this run copies. */
   video: VideoPlan;
-  stretch: Stretch;
-  momentsMs: readonly number[];
   scratchStem: string;
-  tablePath: string;
 }
 
 /** How far a frame may move when it is put on another grid of times. */
@@ -76,7 +73,7 @@ function slackMs({ plan, video }: Looking): number {
 /** For each moment, the source's frames that the output may show. None where it does not decode. */
 export function glimpseSource(reader: Reader, looking: Looking): Promise<Glimpse[][]> {
   const { plan, video, momentsMs, scratchStem, tablePath } = looking;
-  const stepMs = Math.max(4, 1000 / video.from.frameRate / 2);
+  const stepMs = Math.max(SHORTEST_STEP_MS, 1000 / video.from.frameRate / 2);
   const { broadcast, seeking } = plan.source.clock;
   const driftMs = broadcast && seeking === 'none' ? JOIN_DRIFT_MS : 0;
   const count = 1 + Math.ceil((2.5 * slackMs(looking) + 2 * driftMs) / stepMs);
@@ -95,31 +92,33 @@ export function glimpseSource(reader: Reader, looking: Looking): Promise<Glimpse
   );
 }
 
+/** What has to be known of a file to take frames from it. */
+export type Shown = Pick<FrameAt, 'source' | 'video'>;
+
+/** When the output's picture begins. An encoder's first frame is moved to zero. */
+export const dueAtMs = ({ video, stretch }: Looking): number =>
+  video.mayCopy ? stretch.firstMs - stretch.originMs : 0;
+
 export async function glimpseOutput(
   reader: Reader,
   looking: Looking,
-  output: Facts,
+  { source, video }: Shown,
 ): Promise<(Glimpse | undefined)[]> {
   const { stretch, momentsMs, scratchStem, tablePath } = looking;
-  const { video } = output;
-  if (!video) {
-    return [];
-  }
-  // A muxer moves all tracks on by the sound's delay, where it cannot state a negative time.
-  const firstMs = looking.video.mayCopy ? stretch.firstMs - stretch.originMs : 0;
-  const shiftMs = video.startMs - firstMs - stretch.originMs + slackMs(looking) + SAME_FRAME_MS;
-  const keyed = !looking.video.mayCopy && isKeyed(looking, looking.video);
-  const keyframesMs = keyed ? momentsMs.map(ms => ms + shiftMs) : video.keyframesMs;
+  const shiftMs =
+    video.startMs - dueAtMs(looking) - stretch.originMs + slackMs(looking) + SAME_FRAME_MS;
+  const keyed = keyedAtMs(looking, looking.video).map(ms => ms + shiftMs);
+  const keyframesMs = [video.startMs, ...video.keyframesMs, ...keyed];
   const frames = momentsMs.map((ms, i) => {
     const frame = {
-      source: output,
+      source,
       // What we encode has no B-frames beside a pause, and so needs no care in seeking.
       video: { ...video, keyframesMs, hasPauses: video.hasPauses && looking.video.mayCopy },
       atMs: ms + shiftMs,
       path: `${scratchStem}-output-${i}.txt`,
       tablePath,
     };
-    return glimpse(reader, frame, 1, 100);
+    return glimpse(reader, frame, 1, SHORTEST_STEP_MS);
   });
   return (await settleAll(frames)).map(([first]) => first);
 }

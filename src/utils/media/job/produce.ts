@@ -1,7 +1,7 @@
 import { asFailure, Failure } from '../failure';
 import { largestAcceptedBytes } from '../plan/estimate';
 import { planDurationMs, type Plan } from '../plan/plan';
-import { surveySpan } from './cut';
+import { surveySpan, type Survey } from './cut';
 import { checkSurroundings } from './explain';
 import { suitedToSpan } from './layout';
 import { Search, type Candidate } from './search';
@@ -15,6 +15,8 @@ const THUMBNAIL_SHORT_SIDE = 360;
 export interface Delivery extends Task {
   /** An output with a picture gets a JPEG here. */
   thumbnailPath?: string;
+  /** The plan's span, if its packets have been read already. */
+  survey?: Survey | null;
   /** Moves the checked file to its name, never over another. */
   place(path: string): Promise<void>;
 }
@@ -40,7 +42,7 @@ export async function produce(workshop: Workshop, task: Delivery): Promise<Made>
   const tablePath = `${scratchStem}.cube`;
   let search: Search | undefined;
   try {
-    const survey = plan.span && (await surveySpan(reader, plan, plan.span));
+    const survey = task.survey ?? (await surveySpan(reader, plan));
     const started = new Search(
       reader,
       { ...task, plan: suitedToSpan(plan, survey) },

@@ -1,13 +1,11 @@
 import { Failure } from '../failure';
 import type { Run } from '../ffmpeg/run';
-import { FORMATS } from '../formats';
 import type { Facts } from '../source/facts';
-import { readFacts } from '../source/readFacts';
-import { Report, type Depth } from '../source/report';
 import { runAttempt } from './attempt';
-import { glimpseOutput, glimpseSource } from './glimpses';
-import { fillReport, type Reader } from './inspect';
-import { judgeFacts, type Verdict } from './judge';
+import { examine } from './examine';
+import { glimpseSource } from './glimpses';
+import type { Reader } from './inspect';
+import type { Verdict } from './judge';
 import { looksAlike } from './likeness';
 import { settleAll } from './supervise';
 
@@ -25,25 +23,6 @@ export interface Outcome {
   log: string;
 }
 
-async function readOutput(reader: Reader, run: Run): Promise<{ facts?: Facts; verdict: Verdict }> {
-  const judgeAt = async (depth: Depth) => {
-    const report = await fillReport(reader, new Report(depth));
-    try {
-      const facts = readFacts(report);
-      return { facts, verdict: judgeFacts(run, facts) };
-    } catch {
-      return { verdict: 'malformed' } as const;
-    }
-  };
-  // Only an index counts the frames. Without one every packet is read, unless they were only copied.
-  const { plan, route } = run;
-  if (FORMATS[plan.container].hasIndex) {
-    return judgeAt('ends');
-  }
-  const glance = plan.video && !route.encoder && !plan.span ? await judgeAt('ends') : null;
-  return glance?.verdict === 'good' ? glance : judgeAt('whole');
-}
-
 /** Runs a route, and judges what it wrote: its facts, then its pictures, then its size. */
 export async function tryRun(
   reader: Reader,
@@ -59,7 +38,12 @@ export async function tryRun(
   const looking = video && { ...run, video, scratchStem: parts.scratchStem };
   const running = runAttempt(reader, run, parts.onFraction);
   const seeing = looking ? glimpseSource(reader, looking) : Promise.resolve([]);
-  await settleAll<unknown>([running, seeing]);
+  // A copy is often over before the source's frames are in, and has so few that it need not wait.
+  const ready = settleAll<unknown>(route.encoder ? [running, seeing] : [running]);
+  const examining = ready.then(async () =>
+    (await running).code === 0 ? examine({ ...reader, input: run.outputPath }, run, looking) : null,
+  );
+  await settleAll<unknown>([running, seeing, examining]);
   const [{ code, signal, log, headingForBytes }, sources] = [await running, await seeing];
   const ended = (verdict: Outcome['verdict'], sizeBytes = 0) => ({ verdict, sizeBytes, log });
 
@@ -78,15 +62,14 @@ export async function tryRun(
   if (sources[0]?.length === 0) {
     return ended('unreadable');
   }
-  if (code !== 0) {
+  const examined = await examining;
+  if (!examined) {
     return ended(signal ? 'crashed' : 'failed');
   }
-  const output = { ...reader, input: run.outputPath };
-  const { facts, verdict } = await readOutput(output, run);
+  const { facts, verdict, outputs } = examined;
   if (!facts || verdict !== 'good') {
     return ended(verdict);
   }
-  const outputs = looking ? await glimpseOutput(output, looking, facts) : [];
   const moments = sources.map((source, i) => ({ source, output: outputs[i] }));
   // An encoder meets a damaged frame as it goes. A copy would pass it on.
   if (!looksAlike(route.encoder ? moments.filter(({ source }) => source.length > 0) : moments)) {

@@ -25,6 +25,21 @@ export const sourceBps = (video: VideoTrack): number =>
 export const outputRate = (video: VideoTrack, to: Shape): number =>
   Math.min(to.frameRate, meanRate(video));
 
+interface Change {
+  from: VideoTrack;
+  to: Shape & { bitrateBps: number };
+}
+
+/** For each pixel of each frame. Below this, an encoder's haste shows in the picture. */
+const SCARCE_BITS = 0.08;
+
+export const isScarce = ({ from, to }: Change): boolean =>
+  to.bitrateBps < SCARCE_BITS * pixels(to) * outputRate(from, to);
+
+/** The source's own picture with as many bits again, as Trim and Convert ask for. */
+export const isFaithful = ({ from, to }: Change): boolean =>
+  pixels(to) > 0.98 * pixels(from.picture) && to.bitrateBps > 0.95 * sourceBps(from);
+
 /** A larger picture holds less detail in each pixel, and a faster one less change in each frame. */
 export const workload = (video: VideoTrack, to: Shape): number =>
   pixels(to) ** 0.75 * (outputRate(video, to) / 30) ** 0.6;
@@ -32,6 +47,10 @@ export const workload = (video: VideoTrack, to: Shape): number =>
 /** The share of the source's bits that the same quality takes in another shape. */
 export const shareKept = (video: VideoTrack, to: Shape): number =>
   workload(video, to) / workload(video, { ...video.picture, frameRate: video.frameRate });
+
+/** The mean time between keyframes. Not finite where none was seen, or every frame is one. */
+export const groupSeconds = (video: VideoTrack): number =>
+  (video.keyframeBytes * 8) / (video.bitrateBps * video.keyframeShare);
 
 const changeBps = (video: VideoTrack) => video.bitrateBps * (1 - video.keyframeShare);
 

@@ -3,7 +3,7 @@ import type { Packet } from '../source/timeline';
 import { Spread } from '../source/timeline';
 import { endMs, type VideoTrack } from '../source/facts';
 import { showsEachPacket } from '../source/readVideo';
-import { keyframeAt, SAME_FRAME_MS, type Span } from './span';
+import { SAME_FRAME_MS, startsOn, type Span } from './span';
 
 /** A copy may end this many frames before the span does. */
 const MOST_FRAMES_EARLY = 3;
@@ -44,14 +44,12 @@ export class Cutter {
   private framesAfter = 0;
   private unsure = false;
   private readonly keyframes = new Spread();
-  private readonly copyFromMs: number;
+  private copyFromMs = Infinity;
 
   constructor(
     private readonly video: VideoTrack,
     private readonly span: Span,
-  ) {
-    this.copyFromMs = keyframeAt(video, span.startMs) ?? Infinity;
-  }
+  ) {}
 
   /** Whether so many later frames have come that none of the span's can follow. */
   get isPastEnd(): boolean {
@@ -65,6 +63,9 @@ export class Cutter {
       // Any frame within the span that is stored after this one needs it.
       this.framesAfter += 1;
       return;
+    }
+    if (key && startsOn(this.video, span.startMs, ms)) {
+      this.copyFromMs = Math.min(this.copyFromMs, ms);
     }
     if (this.framesAfter === 0 && ms > this.copyFromMs - SAME_FRAME_MS) {
       copied.count += 1;

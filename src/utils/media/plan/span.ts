@@ -45,13 +45,15 @@ export function checkedSpan(span: Span, facts: Facts): Span {
 }
 
 /**
- * The known keyframe that a cut at `atMs` starts on: the one on screen at that time, or one that
- * comes within half a frame. Before the picture begins, its first frame counts as on screen.
+ * Whether a cut at `atMs` starts on the frame at `frameAtMs`: the one on screen at that time, or one
+ * that comes within half a frame. Before the picture begins, its first frame counts as on screen.
  */
-export function keyframeAt(video: VideoTrack, atMs: number): number | undefined {
+export function startsOn(video: VideoTrack, atMs: number, frameAtMs: number): boolean {
   const frameMs = 1000 / video.frameRate;
   const shownMs = atMs < video.startMs && video.startMs - atMs < 3 * frameMs ? video.startMs : atMs;
-  return video.keyframesMs.find(
-    keyMs => shownMs > keyMs - frameMs / 2 && shownMs < keyMs + frameMs - SAME_FRAME_MS,
-  );
+  return shownMs > frameAtMs - frameMs / 2 && shownMs < frameAtMs + frameMs - SAME_FRAME_MS;
 }
+
+/** The known keyframe that a cut at `atMs` starts on. */
+export const keyframeAt = (video: VideoTrack, atMs: number): number | undefined =>
+  video.keyframesMs.find(keyMs => startsOn(video, atMs, keyMs));

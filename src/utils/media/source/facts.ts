@@ -145,6 +145,26 @@ export const isTurned = ({ orientation }: Picture): boolean =>
 export const isPlain = ({ pixelFormat, hdr }: Picture): boolean =>
   !hdr && (pixelFormat === 'yuv420p' || pixelFormat === 'yuvj420p');
 
+/** The clock of a camera's MP4, and of ours. */
+export const PLAIN_CLOCK: Facts['clock'] = {
+  originMs: 0,
+  seeking: 'index',
+  broadcast: false,
+  longestPauseMs: 0,
+};
+
+/** A picture as our encoders write it. */
+export const plainPicture = ({ width, height }: Size): Picture => ({
+  width,
+  height,
+  squarePixels: true,
+  orientation: { transposed: false, flipX: false, flipY: false },
+  scan: 'progressive',
+  pixelFormat: 'yuv420p',
+  colour: 'tagged',
+  hdr: null,
+});
+
 /** Frames a second over the whole track, pauses included. */
 export const meanRate = (video: VideoTrack): number =>
   video.frames ? (video.frames * 1000) / video.durationMs : video.frameRate;
