@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { mkdir } from 'node:fs/promises';
 import { asFailure } from '../src/utils/media/failure';
-import { findFfmpeg } from './ffmpeg';
+import { findFfmpeg, withFfmpeg } from './ffmpeg';
+import { withHeadStart } from './headStart';
 import { parseOptions } from './options';
 import { processFile } from './processFile';
 import { stopSignal } from './stopSignal';
@@ -11,8 +12,8 @@ import { createWorkshop } from './workshop';
 
 async function runTool(args: string[]): Promise<void> {
   const options = parseOptions(args);
-  const { inputs, outDir, json } = options;
-  const workshop = createWorkshop(findFfmpeg());
+  const { inputs, span, outDir, json } = options;
+  const workshop = withFfmpeg(folder => withHeadStart(createWorkshop(folder), inputs[0], span));
   const signal = stopSignal();
   if (outDir !== undefined) {
     await mkdir(outDir, { recursive: true });

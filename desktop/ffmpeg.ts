@@ -13,29 +13,36 @@ function isRecent(folder: string): boolean {
   return Number(/libavformat +(\d+)/.exec(stdout ?? '')?.[1]) - 54 >= OLDEST_MAJOR;
 }
 
-/** The folder of ffmpeg and ffprobe, or '' for those on PATH. Installs them if need be. */
-export function findFfmpeg(): string {
-  if (isRecent('')) {
-    return '';
-  }
+function prefix(): string {
   const cache = process.env.XDG_CACHE_HOME || join(homedir(), '.cache');
-  const prefix = join(cache, 'video-compressor', `ffmpeg-${INSTALLED_VERSION}`);
-  const folder = join(prefix, 'bin');
-  if (isRecent(folder)) {
-    return folder;
-  }
-  rmSync(prefix, { recursive: true, force: true });
+  return join(cache, 'video-compressor', `ffmpeg-${INSTALLED_VERSION}`);
+}
+
+const installedFolder = () => join(prefix(), 'bin');
+
+function install(): string {
+  rmSync(prefix(), { recursive: true, force: true });
   const channel = ['--override-channels', '-c', 'conda-forge'];
+  const args = ['create', '-y', '-p', prefix(), ...channel, `ffmpeg=${INSTALLED_VERSION}`];
   // Its output goes to stderr, since stdout may be read as JSON.
-  spawnSync(
-    'micromamba',
-    ['create', '-y', '-p', prefix, ...channel, `ffmpeg=${INSTALLED_VERSION}`],
-    {
-      stdio: ['ignore', 2, 2],
-    },
-  );
-  if (!isRecent(folder)) {
+  spawnSync('micromamba', args, { stdio: ['ignore', 2, 2] });
+  return installedFolder();
+}
+
+/**
+ * Finds ffmpeg and ffprobe, or installs them, and gives what `begin` made of their folder, which is ''
+ * for those on PATH. It is called for each folder that is tried, so that its work runs during the check.
+ */
+export function withFfmpeg<T>(begin: (folder: string) => T): T {
+  function tryFolder(folder: string) {
+    const begun = begin(folder);
+    return isRecent(folder) ? { begun } : null;
+  }
+  const found = tryFolder('') ?? tryFolder(installedFolder()) ?? tryFolder(install());
+  if (!found) {
     throw new Error(`Install FFmpeg ${OLDEST_MAJOR} or later, or micromamba, and put it on PATH.`);
   }
-  return folder;
+  return found.begun;
 }
+
+export const findFfmpeg = (): string => withFfmpeg(folder => folder);

@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { COMMANDS, type RequestFor } from './requests';
+import type { Span } from '../src/utils/media/plan/span';
+import { COMMANDS, statedSpan, type RequestFor } from './requests';
 import { USAGE } from './usage';
 
 export interface Options {
-  inputs: string[];
+  inputs: [string, ...string[]];
+  /** The part to keep, if its end was given. */
+  span: Span | null;
   requestFor: RequestFor;
   out: string | undefined;
   outDir: string | undefined;
@@ -36,9 +39,9 @@ export function parseOptions(args: string[]): Options {
     allowPositionals: true,
     options: { ...FOR_ALL, ...FOR_SOME },
   });
-  const [name = '', ...inputs] = positionals;
+  const [name = '', first, ...others] = positionals;
   const command = COMMANDS.get(name);
-  if (!command || inputs.length === 0) {
+  if (!command || first === undefined) {
     throw new Error(USAGE);
   }
   const foreign = Object.keys(values).find(
@@ -51,8 +54,9 @@ export function parseOptions(args: string[]): Options {
   if (out !== undefined && outDir !== undefined) {
     throw new Error('Give --out or --out-dir, not both.');
   }
-  if (inputs.length > 1 && outDir === undefined) {
+  if (others.length > 0 && outDir === undefined) {
     throw new Error('Several inputs need --out-dir FOLDER.');
   }
-  return { inputs, requestFor: command.read(values), out, outDir, json };
+  const requestFor = command.read(values);
+  return { inputs: [first, ...others], span: statedSpan(values), requestFor, out, outDir, json };
 }

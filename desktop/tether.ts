@@ -25,6 +25,8 @@ function tell(): void {
     const child = spawn(process.execPath, ['-e', WATCH], {
       stdio: ['pipe', 'ignore', 'ignore'],
       detached: true,
+      // Whatever ours makes Node load at its start, this has no use for.
+      env: {},
     });
     child.unref();
     watcher = (child.stdin as Socket).unref().on('error', () => {});
