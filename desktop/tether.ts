@@ -25,8 +25,8 @@ function tell(): void {
     const child = spawn(process.execPath, ['-e', WATCH], {
       stdio: ['pipe', 'ignore', 'ignore'],
       detached: true,
-      // Whatever ours makes Node load at its start, this has no use for.
-      env: {},
+      // Reading extra certificates would triple its start, while FFmpeg needs the cores.
+      env: { ...process.env, NODE_EXTRA_CA_CERTS: undefined },
     });
     child.unref();
     watcher = (child.stdin as Socket).unref().on('error', () => {});
