@@ -1,5 +1,5 @@
 /** Where an output gets keyframes. */
-import { isFaithful, isScarce, isStill, outputRate, STILL_GROUP_SECONDS } from '../plan/bits';
+import { isSqueezed, isStill, outputRate, STILL_GROUP_SECONDS } from '../plan/bits';
 import type { VideoPlan } from '../plan/plan';
 import { SAME_FRAME_MS } from '../plan/span';
 import type { Encoding } from './encoders';
@@ -8,7 +8,7 @@ import { encodingOf } from './routes';
 import type { Run } from './run';
 
 /** In a shorter video the judge's frames are quick to reach, and an extra keyframe is dear. */
-const KEYED_FROM_MS = { plentiful: 8000, scarce: 60_000 };
+const KEYED_FROM_MS = { usually: 8000, squeezed: 60_000 };
 
 /** A keyframe every so many seconds. A still picture's are rare, since each one smears its text anew. */
 export function groups({ from, to }: Encoding, secondsApart: number): string[] {
@@ -25,8 +25,8 @@ export function keyedAtMs(run: Run, video: VideoPlan): readonly number[] {
     return run.keyframesMs;
   }
   const lengthMs = run.stretch.endMs - run.stretch.originMs;
-  const bits = isScarce(video) && !isFaithful(video) ? 'scarce' : 'plentiful';
-  return !isStill(video.from) && lengthMs >= KEYED_FROM_MS[bits] ? run.momentsMs : [];
+  const fromMs = isSqueezed(video) ? KEYED_FROM_MS.squeezed : KEYED_FROM_MS.usually;
+  return !isStill(video.from) && lengthMs >= fromMs ? run.momentsMs : [];
 }
 
 export function keyframeArguments(run: Run, video: VideoPlan): string[] {

@@ -1,5 +1,5 @@
 /** The desktop's H.264 encoder: the least effort that keeps the picture, for each kind of job. */
-import { groupSeconds, isFaithful, isScarce, isUneven } from '../plan/bits';
+import { groupSeconds, isFaithful, isScarce, isSqueezed, isUneven } from '../plan/bits';
 import { pixels } from '../source/facts';
 import type { Encoder, Encoding } from './encoders';
 import { groups } from './keyframes';
@@ -48,8 +48,7 @@ const quick = (encoding: Encoding) => [
   ...['-aq-mode', '2', '-x264-params', 'dct-decimate=0:deadzone-inter=16:deadzone-intra=9'],
 ];
 
-const needsCare = (encoding: Encoding) =>
-  isUneven(encoding.from) || (isScarce(encoding) && !isFaithful(encoding));
+const needsCare = (encoding: Encoding) => isUneven(encoding.from) || isSqueezed(encoding);
 
 export const x264: Encoder = {
   name: 'libx264',

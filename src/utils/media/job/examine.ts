@@ -1,12 +1,12 @@
 /** Reads from an output what the judge needs: its facts, and a few of its frames. */
 import type { Run } from '../ffmpeg/run';
 import { FORMATS } from '../formats';
-import { PLAIN_CLOCK, plainPicture, type Facts } from '../source/facts';
+import { PLAIN_CLOCK, type Facts } from '../source/facts';
 import { readFacts } from '../source/readFacts';
 import { Report, type Depth } from '../source/report';
 import { dueAtMs, glimpseOutput, type Looking, type Shown } from './glimpses';
 import { fillReport, type Reader } from './inspect';
-import { judgeFacts, type Verdict } from './judge';
+import { judgeFacts, plannedPicture, type Verdict } from './judge';
 import { settleAll } from './supervise';
 
 async function readOutput(reader: Reader, run: Run): Promise<{ facts?: Facts; verdict: Verdict }> {
@@ -34,13 +34,12 @@ async function readOutput(reader: Reader, run: Run): Promise<{ facts?: Facts; ve
  */
 function foreseen(looking: Looking): Shown | null {
   const { container, source } = looking.plan;
-  const { from, to, mayCopy } = looking.video;
-  const picture = mayCopy ? from.picture : plainPicture(to);
+  const { from } = looking.video;
   const video = { ...from, index: 0, startMs: dueAtMs(looking), leadInMs: 0, keyframesMs: [] };
   return FORMATS[container].hasIndex
     ? {
         source: { ...source, container, clock: PLAIN_CLOCK, unfinished: false },
-        video: { ...video, codec: mayCopy ? from.codec : to.codec, picture },
+        video: { ...video, ...plannedPicture(looking, looking.video) },
       }
     : null;
 }

@@ -1,7 +1,7 @@
 import type { Run } from '../ffmpeg/run';
 import { FORMATS } from '../formats';
 import { dropsFrames, type VideoPlan } from '../plan/plan';
-import { endMs, isTurned, type Facts, type VideoTrack } from '../source/facts';
+import { endMs, isTurned, plainPicture, type Facts, type VideoTrack } from '../source/facts';
 
 /** `short`: time or frames are missing. `spoiled`: the picture is not the source's. */
 export type Verdict = 'good' | 'malformed' | 'short' | 'spoiled' | 'too-big';
@@ -20,21 +20,25 @@ function slackMs({ plan, stretch }: Judged): number {
   return PACKING_MS + damageMs + 2 * frameMs;
 }
 
-function hasPlannedPicture(
-  { route }: Judged,
+/** What a route should write: an encoder's plain picture, or the source's own. */
+export const plannedPicture = (
+  { route }: Pick<Run, 'route'>,
   { from, to }: VideoPlan,
-  { codec, picture }: VideoTrack,
-): boolean {
-  const wanted = route.encoder
-    ? { ...to, pixelFormat: 'yuv420p', hdr: null }
-    : { ...from.picture, codec: from.codec };
+): Pick<VideoTrack, 'codec' | 'picture'> =>
+  route.encoder
+    ? { codec: to.codec, picture: plainPicture(to) }
+    : { codec: from.codec, picture: from.picture };
+
+function hasPlannedPicture(judged: Judged, video: VideoPlan, made: VideoTrack): boolean {
+  const { codec, picture: wanted } = plannedPicture(judged, video);
+  const { picture } = made;
   return (
-    codec === wanted.codec &&
+    made.codec === codec &&
     picture.width === wanted.width &&
     picture.height === wanted.height &&
     picture.pixelFormat === wanted.pixelFormat &&
     picture.hdr?.curve === wanted.hdr?.curve &&
-    (!route.encoder || (picture.squarePixels && !isTurned(picture)))
+    (!judged.route.encoder || (picture.squarePixels && !isTurned(picture)))
   );
 }
 

@@ -48,6 +48,9 @@ export const workload = (video: VideoTrack, to: Shape): number =>
 export const shareKept = (video: VideoTrack, to: Shape): number =>
   workload(video, to) / workload(video, { ...video.picture, frameRate: video.frameRate });
 
+/** The picture has few bits because it is being made smaller, not because its source had few. */
+export const isSqueezed = (change: Change): boolean => isScarce(change) && !isFaithful(change);
+
 /** The mean time between keyframes. Not finite where none was seen, or every frame is one. */
 export const groupSeconds = (video: VideoTrack): number =>
   (video.keyframeBytes * 8) / (video.bitrateBps * video.keyframeShare);
